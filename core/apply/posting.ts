@@ -1,0 +1,114 @@
+/** Enters a fact in the books: its number, its customer's balance, and the allocation around it. */
+import { allocateFrom, linksOf, namedInvoice } from '../allocation';
+import type { BookSource } from '../book-source';
+import { factChanges, isDocument, isPayment, type Changes } from '../collections';
+import { FIRST_DAY, later } from '../dates';
+import { absolute, cents, money } from '../decimal';
+import { compareEntries, effectOf, entryOrder } from '../entries';
+import type { Customer, DocumentType, Fact, Payment } from '../records';
+import { mustFind, type Step } from './step';
+
+const PREFIXES: Record<DocumentType, string> = { receipt: 'RCT', invoice: 'INV', credit_note: 'CN' };
+
+export function documentNumber(type: DocumentType, position: number): string {
+  return `${PREFIXES[type]}-${String(position).padStart(4, '0')}`;
+}
+
+/** The number that a new document gets. `post` moves the counter on, so a refused write takes none. */
+export function nextNumber({ business, context }: Step, type: DocumentType, tempNumber: string): string {
+  return context.numbering === 'final' ? documentNumber(type, business.nextDocNumber) : tempNumber;
+}
+
+/** For a fact that comes last: the open entries that it uses up, and none of the settled history. */
+async function reachedByAppending(
+  books: BookSource,
+  customer: Customer,
+  fact: Fact,
+  effect: bigint,
+): Promise<readonly Fact[]> {
+  // Open charges and waiting credit never stand side by side, so the balance says which of the two is there.
+  if (effect * cents(customer.balance) >= 0n) return [];
+  const named = namedInvoice(fact);
+  const ids: string[] = [];
+  let left = absolute(effect);
+  for (const { id, open } of [...(await books.openEntries(customer.id))].sort(compareEntries)) {
+    if (left <= 0n && id !== named) continue;
+    ids.push(id);
+    left -= cents(open);
+  }
+  return books.facts(ids);
+}
+
+/** For a back-dated or voided fact: the entries after it, whatever those are linked with, and what is open. */
+async function reachedByRewinding(
+  books: BookSource,
+  customer: Customer,
+  fact: Fact,
+): Promise<readonly Fact[]> {
+  const sinceThatDay = await books.entriesFrom(customer.id, fact.date);
+  const after = await books.facts(
+    sinceThatDay.filter((each) => compareEntries(each, fact) > 0).map(({ id }) => id),
+  );
+  const retaken = [fact, ...after];
+  const earlier = new Set(
+    [...(await books.openEntries(customer.id)), ...retaken.flatMap(linksOf)].map(({ id }) => id),
+  );
+  for (const { id } of retaken) earlier.delete(id);
+  return after.concat(await books.facts([...earlier]));
+}
+
+async function lastPayment(
+  books: BookSource,
+  customer: Customer,
+  payment: Payment,
+): Promise<Partial<Customer>> {
+  if (payment.date < (customer.lastPaymentDate ?? '')) return {};
+  let last: Fact | undefined = payment;
+  if (payment.voided) {
+    const entries = await books.entriesFrom(customer.id, FIRST_DAY);
+    const others = entries
+      .filter(({ id, kind }) => kind === 'payment' && id !== payment.id)
+      .sort(compareEntries);
+    [last] = await books.facts(others.slice(-1).map(({ id }) => id));
+  }
+  return {
+    lastPaymentDate: last?.date ?? null,
+    lastPaymentAmount: last && isPayment(last) ? last.amount : null,
+  };
+}
+
+async function postToAccount(step: Step, customerId: string, fact: Fact): Promise<Changes> {
+  const before = await mustFind(step, 'customers', customerId);
+  const effect = effectOf(fact);
+  const order = entryOrder(fact);
+  const others =
+    !fact.voided && order > (before.lastEntry ?? '')
+      ? await reachedByAppending(step.books, before, fact, effect)
+      : await reachedByRewinding(step.books, before, fact);
+
+  const changes = factChanges(allocateFrom(fact, others));
+  changes.customers = [
+    {
+      ...before,
+      balance: money(cents(before.balance) + (fact.voided ? -effect : effect)),
+      lastEntry: later(before.lastEntry ?? '', order),
+      ...(isPayment(fact) && (await lastPayment(step.books, before, fact))),
+    },
+  ];
+  return changes;
+}
+
+/** The records that change when `fact` is added or, if it carries a void, taken out. */
+export async function post(step: Step, fact: Fact): Promise<Changes> {
+  const { business, context } = step;
+  const changes = fact.customerId
+    ? await postToAccount(step, fact.customerId, fact)
+    : factChanges(allocateFrom(fact, []));
+
+  const takesNumber = isDocument(fact) && !fact.voided && context.numbering === 'final';
+  if (takesNumber || !business.currencyLocked) {
+    const nextDocNumber = business.nextDocNumber + (takesNumber ? 1 : 0);
+    changes.businesses = [{ ...business, nextDocNumber, currencyLocked: true }];
+  }
+  return changes;
+}
