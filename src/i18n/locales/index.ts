@@ -1,0 +1,2 @@
+/** One line for each language's folder. */
+export { en } from './en';

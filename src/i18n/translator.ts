@@ -1,0 +1,52 @@
+// Hermes has no plural rules, and i18next reads them as it starts.
+import 'intl-pluralrules';
+
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { isErrorCode, type Problem } from '@/core/errors';
+import { matchLanguage, type Language } from '@/core/format/languages';
+import { fillIn } from '@/core/wording';
+
+import * as locales from './locales';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof locales.en };
+  }
+}
+
+export type Translate = TFunction;
+export type TextKey = ParseKeys;
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: Object.fromEntries(
+    Object.entries(locales).map(([language, translation]) => [language, { translation }]),
+  ),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // Whoever puts text into HTML escapes it there.
+  interpolation: { escapeValue: false },
+});
+
+export function currentLanguage(): Language {
+  return matchLanguage(i18n.language);
+}
+
+/** Changes the words only. The layout's direction is the platform's to change. */
+export async function changeLanguage(language: string): Promise<void> {
+  await i18n.changeLanguage(matchLanguage(language));
+}
+
+/** For text in another language than the screen's: documents use the business's. */
+export function translatorFor(language: string): Translate {
+  return i18n.getFixedT(matchLanguage(language));
+}
+
+/** A code that only a newer server knows is shown in that server's own words. */
+export function problemText(problem: Problem, t: Translate = i18n.t): string {
+  return isErrorCode(problem.code) ? fillIn(t(`errors.${problem.code}`), problem.params) : problem.message;
+}
