@@ -16,7 +16,7 @@ export interface Notifications {
   permission: Permission;
   /**
    * Replaces everything scheduled with the nearest 40 of these that are still ahead. `channelName` is what
-   * Android's settings call them, in the user's language.
+   * Android's settings call them, in the user's language. The list waits until the permission is granted.
    */
   replaceAll(planned: PlannedNotification[], channelName: string): Promise<void>;
   /**

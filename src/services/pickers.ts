@@ -7,7 +7,7 @@ export interface Picture {
 export interface PictureShape {
   /** In pixels. A smaller picture is not enlarged. */
   longestSide: number;
-  /** A logo becomes a PNG, which keeps transparency and which the printer can draw. A photo becomes a JPEG. */
+  /** A logo is always a PNG, which the printer can draw. A photo is a JPEG unless it may be transparent. */
   kind: 'logo' | 'photo';
 }
 
