@@ -1,0 +1,184 @@
+import { saleAsRungUp } from '@/core/apply/sales';
+import { FACT_COLLECTIONS } from '@/core/collections';
+import { ALL_DAYS, compareText, isWithin, type Day, type DayRange } from '@/core/dates';
+import { NO_MONEY, money, sumCents, type Decimal } from '@/core/decimal';
+import { compareEntries, entryOf, openAmount, type DocumentEntry, type Entry } from '@/core/entries';
+import type { Document, Fact, Sale, StockMovement } from '@/core/records';
+import type { WorkingSet } from '@/core/working-set';
+
+import type { Daily } from './storage/archive';
+import type { View } from './view';
+
+export interface Listing<T> {
+  /** Newest first. */
+  items: T[];
+  /** Whether a higher limit would bring more. */
+  more: boolean;
+}
+
+export interface ListQuery<T> {
+  limit: number;
+  range?: DayRange;
+  where?: (item: T) => boolean;
+}
+
+export interface DaySales {
+  /** In the business currency, without voided documents. */
+  sold: Decimal;
+  returned: Decimal;
+  count: number;
+}
+
+/** About this many records are parsed between two waits for storage, which keeps the screen responding. */
+const RECORDS_PER_STEP = 400;
+const MOST_DAYS_PER_STEP = 32;
+const CUSTOMERS_PER_STEP = 100;
+
+function overlaid<T extends { id: string }>(stored: T[], changed: readonly T[]): T[] {
+  const ids = new Set(changed.map(({ id }) => id));
+  return ids.size === 0 ? stored : stored.filter(({ id }) => !ids.has(id)).concat(changed);
+}
+
+function changedByDay(overlay: WorkingSet, kind: keyof Daily): Map<Day, Daily[keyof Daily][]> {
+  const byDay = new Map<Day, Daily[keyof Daily][]>();
+  const collections = kind === 'voided' ? FACT_COLLECTIONS : [kind === 'list' ? 'documents' : kind];
+  for (const collection of collections as Exclude<keyof Daily, 'list' | 'voided'>[]) {
+    for (const record of overlay.changed(collection).values()) {
+      const day = kind === 'voided' ? (record as Fact).voided?.date : record.date;
+      if (day && !byDay.get(day)?.push(record)) byDay.set(day, [record]);
+    }
+  }
+  return byDay;
+}
+
+function newestFirst<T extends Daily[keyof Daily]>(items: T[]): T[] {
+  const timeOf = (item: T): string => ('at' in item ? item.at : item.createdAt);
+  return items.sort(
+    (a, b) => compareText(b.date, a.date) || compareText(timeOf(b), timeOf(a)) || compareText(b.id, a.id),
+  );
+}
+
+/** Reads past trade from storage, pending writes included. Each answer costs what it returns, not what exists. */
+export class History {
+  constructor(private readonly view: View) {}
+
+  /** A document, payment or adjustment. Pass its date where it is known: without it the archive is searched. */
+  async fact(id: string, date?: Day): Promise<Fact | null> {
+    const { overlay, replica } = this.view;
+    if (date) replica.archive.remember([{ id, date }]);
+    return this.refusedSales().find((sale) => sale.id === id) ?? (await overlay.facts([id]))[0] ?? null;
+  }
+
+  /**
+   * Hands `visit` everything of one kind in a range, some whole days at a time from the newest day back,
+   * until it answers `false`. Voided records are included; `voided` gives them by the day of the void.
+   */
+  async scan<K extends keyof Daily>(
+    kind: K,
+    range: DayRange,
+    visit: (records: Daily[K][]) => boolean | void,
+  ): Promise<void> {
+    // Taken before storage is read, so that nothing filed meanwhile is missed.
+    const { overlay, replica } = this.view;
+    const changed = changedByDay(overlay, kind);
+    const shelved = await replica.archive.days();
+    const unshelved = [...changed.keys()].filter((day) => shelved.lastIndexOf(day) < 0);
+    const all = unshelved.length === 0 ? shelved : shelved.concat(unshelved).sort();
+    const days = range === ALL_DAYS ? all.slice() : all.filter((day) => isWithin(day, range));
+
+    for (let span = 1; days.length > 0;) {
+      const some = days.splice(-span);
+      const fresh = some.flatMap((day) => changed.get(day) ?? []);
+      const shown = (
+        kind === 'list' ? fresh.map((document) => entryOf(document as Document)) : fresh
+      ) as Daily[K][];
+      const records = overlaid(await replica.archive.daily(kind, some), shown);
+      if (visit(records) === false) return;
+      span = Math.min(
+        span * 2,
+        MOST_DAYS_PER_STEP,
+        Math.ceil((span * RECORDS_PER_STEP) / (records.length + 1)),
+      );
+    }
+  }
+
+  /** The newest records of a kind that pass `where`. */
+  async latest<K extends Exclude<keyof Daily, 'voided'>>(
+    kind: K,
+    query: ListQuery<Daily[K]>,
+  ): Promise<Listing<Daily[K]>> {
+    const { limit, range = ALL_DAYS, where } = query;
+    const found: Daily[K][] = [];
+    await this.scan(kind, range, (records) => {
+      for (const record of records) if (!where || where(record)) found.push(record);
+      return found.length <= limit;
+    });
+    return { items: newestFirst(found).slice(0, limit), more: found.length > limit };
+  }
+
+  /** Documents for a list. Refused sales are among them, to stay on show, so never add these up. */
+  async documentList(query: ListQuery<DocumentEntry>): Promise<Listing<DocumentEntry>> {
+    const refused = this.refusedSales()
+      .map((sale) => entryOf(sale))
+      .filter((entry) => isWithin(entry.date, query.range ?? ALL_DAYS) && (query.where?.(entry) ?? true));
+    const { items, more } = await this.latest('list', query);
+    const all = newestFirst(overlaid(refused, items));
+    return { items: all.slice(0, query.limit), more: more || all.length > query.limit };
+  }
+
+  async salesOn(day: Day): Promise<DaySales> {
+    const query = { limit: Infinity, range: { from: day, to: day }, where: ({ voided }: Entry) => !voided };
+    const { items } = await this.latest('list', query);
+    const sales = items.filter(({ kind }) => kind !== 'credit_note');
+    const sold = sumCents(sales, ({ amount }) => amount);
+    return {
+      sold: money(sold),
+      returned: money(sold - sumCents(items, ({ amount }) => amount)),
+      count: sales.length,
+    };
+  }
+
+  /** All of a customer's entries, for `ledgerRows`. */
+  async ledger(customerId: string): Promise<Entry[]> {
+    const { overlay, replica } = this.view;
+    const stored = await replica.archive.ledger(customerId);
+    return overlaid(stored, overlay.changedFactsOf(customerId).map(entryOf));
+  }
+
+  /** By customer, the entries with something due or waiting, oldest first. Settled history is not read. */
+  async openEntries(customerIds: readonly string[]): Promise<Map<string, Entry[]>> {
+    const found = new Map<string, Entry[]>();
+    for (let start = 0; start < customerIds.length; start += CUSTOMERS_PER_STEP) {
+      const { overlay, replica } = this.view;
+      const some = customerIds.slice(start, start + CUSTOMERS_PER_STEP);
+      const stored = await replica.openEntriesOf(some);
+      some.forEach((customerId, index) => {
+        const changed = overlay.changedFactsOf(customerId);
+        const superseded = new Set(changed.map(({ id }) => id));
+        const standing = stored[index]?.filter(({ id }) => !superseded.has(id)) ?? [];
+        const open = changed.filter((fact) => openAmount(fact) !== NO_MONEY).map(entryOf);
+        found.set(customerId, standing.concat(open).sort(compareEntries));
+      });
+    }
+    return found;
+  }
+
+  /** A product's stock movements, oldest first. */
+  async movements(productId: string): Promise<StockMovement[]> {
+    const { overlay, replica } = this.view;
+    const stored = await replica.archive.movements(productId);
+    const changed = [...overlay.changed('stockMovements').values()].filter(
+      (each) => each.productId === productId,
+    );
+    return overlaid(stored, changed).sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id));
+  }
+
+  private refusedSales(): Sale[] {
+    const { refused, business, me, customers } = this.view.store.getState();
+    return refused.flatMap(({ write, refusal }) => {
+      if (write.type !== 'sale.create' || refusal.code === 'id_taken' || !business) return [];
+      const sale = saleAsRungUp(write.data, business.currency, { at: write.at, uid: me?.uid ?? '' });
+      return { ...sale, customerName: customers.get(sale.customerId ?? '')?.name ?? null };
+    });
+  }
+}

@@ -1,0 +1,110 @@
+import { Refusal, problem } from '@/core/errors';
+import { ServerRefusal, type Call } from '@/src/api/http';
+import type { FileStorage } from '@/src/services/storage';
+
+import type { ScopedStorage } from './storage/scoped-storage';
+import type { BooksOwner } from './storage/stored-books';
+import { takingTurns } from './storage/turns';
+
+interface PictureSettings extends BooksOwner {
+  files: FileStorage;
+  call: Call;
+  newId: () => string;
+}
+
+/** Only addresses of this shape are ever fetched, so a record cannot send the phone's token elsewhere. */
+const PICTURE_URL = /^\/pictures\/([0-9a-f-]{36})$/;
+const UNSENT_KEY = 'pictures';
+const PNG_FIRST_BYTE = 0x89;
+const TRANSFER_TIMEOUT_MS = 90_000;
+
+export function pictureFilePrefix({ uid, businessId }: BooksOwner): string {
+  return `${uid}.${businessId}.`;
+}
+
+/** Logos and product photos: usable at once and offline, uploaded by the sync, and fetched on other phones. */
+export class Pictures {
+  private readonly inTurn = takingTurns();
+  private readonly fetching = new Map<string, Promise<string | null>>();
+  private unsent: readonly string[] | undefined;
+
+  constructor(
+    private readonly storage: ScopedStorage,
+    private readonly settings: PictureSettings,
+  ) {}
+
+  /** Keeps a JPEG or PNG, and answers with the address to save as `logoUrl` or `photoUrl`. */
+  async add(bytes: Uint8Array): Promise<string> {
+    const url = `/pictures/${this.settings.newId()}`;
+    try {
+      await this.settings.files.write(this.fileOf(url), bytes);
+      await this.sendAgain([url]);
+    } catch (cause) {
+      throw new Refusal(problem('not_saved'), { cause });
+    }
+    return url;
+  }
+
+  /** What an `Image` can show, or null while the picture is neither here nor within reach. */
+  uriOf(url: string): Promise<string | null> {
+    const result = this.fetching.get(url) ?? this.fetch(url).finally(() => this.fetching.delete(url));
+    this.fetching.set(url, result);
+    return result;
+  }
+
+  async bytesOf(url: string): Promise<Uint8Array | null> {
+    return (await this.uriOf(url)) ? this.settings.files.read(this.fileOf(url)) : null;
+  }
+
+  async sendAgain(urls: readonly string[]): Promise<void> {
+    await this.changeUnsent((unsent) => [
+      ...new Set([...unsent, ...urls.filter((url) => PICTURE_URL.test(url))]),
+    ]);
+  }
+
+  async upload(): Promise<void> {
+    for (const url of await this.changeUnsent((unsent) => unsent)) {
+      const bytes = await this.settings.files.read(this.fileOf(url));
+      if (bytes) await this.send(url, bytes);
+      await this.changeUnsent((unsent) => unsent.filter((each) => each !== url));
+    }
+  }
+
+  private async send(url: string, bytes: Uint8Array): Promise<void> {
+    const headers = { 'Content-Type': bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg' };
+    const data = new Uint8Array(bytes).buffer;
+    try {
+      await this.settings.call({ method: 'PUT', url, data, headers, timeout: TRANSFER_TIMEOUT_MS });
+    } catch (error) {
+      // A picture that the server will never take must not hold up the others.
+      const isFinal =
+        error instanceof ServerRefusal && error.status < 500 && ![401, 403, 429].includes(error.status);
+      if (!isFinal) throw error;
+    }
+  }
+
+  private async fetch(url: string): Promise<string | null> {
+    if (!PICTURE_URL.test(url)) return null;
+    const { files, call } = this.settings;
+    const uri = await files.uriOf(this.fileOf(url));
+    if (uri) return uri;
+    const bytes = await call<ArrayBuffer>({ url, responseType: 'arraybuffer' }).catch(() => null);
+    if (bytes) await files.write(this.fileOf(url), new Uint8Array(bytes));
+    return files.uriOf(this.fileOf(url));
+  }
+
+  /** iOS finds no image file without an extension, and reads a PNG under this one all the same. */
+  private fileOf(url: string): string {
+    return `${pictureFilePrefix(this.settings)}${PICTURE_URL.exec(url)?.[1]}.jpg`;
+  }
+
+  private changeUnsent(change: (unsent: readonly string[]) => readonly string[]): Promise<readonly string[]> {
+    return this.inTurn(async () => {
+      const before: readonly string[] =
+        this.unsent ?? JSON.parse((await this.storage.read(UNSENT_KEY)) ?? '[]');
+      const after = change(before);
+      if (after !== before) await this.storage.write(UNSENT_KEY, JSON.stringify(after));
+      return (this.unsent = after);
+    });
+  }
+}

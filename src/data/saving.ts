@@ -1,0 +1,106 @@
+import type { z } from 'zod';
+
+import { needsOf } from '@/core/book-source';
+import type { Changes } from '@/core/collections';
+import { instantAt } from '@/core/dates';
+import { Refusal, problem } from '@/core/errors';
+import { createsFact, parseCommand, type WRITE_SCHEMAS, type Write, type WriteType } from '@/core/writes';
+
+import type { Drafts } from './drafts';
+import type { Slot } from './storage/outbox';
+import type { StoredBooks } from './storage/stored-books';
+import type { View } from './view';
+
+/** A write as a screen makes it. Its id, its time and any temporary number are added on saving. */
+export type Intent<T extends WriteType = WriteType> = {
+  [K in T]: { type: K; data: Omit<z.input<(typeof WRITE_SCHEMAS)[K]>, 'tempNumber'> };
+}[T];
+
+export interface SaveOptions {
+  /** The name of the draft that holds this form, ids included. It goes with the save, even across a crash. */
+  draft?: string;
+}
+
+export interface Sources {
+  newId: () => string;
+  now: () => number;
+}
+
+const REMEMBERED_SAVES = 20;
+/** Writes made in a burst get rising times. A larger step back is the user setting the clock. */
+const LONGEST_BURST_MS = 60_000;
+
+export class Saving {
+  private lastTime = 0;
+  private recent: { intents: string; result: Promise<Changes> }[] = [];
+
+  constructor(
+    private readonly stored: StoredBooks,
+    private readonly view: View,
+    private readonly drafts: Drafts,
+    private readonly sources: Sources,
+  ) {}
+
+  preview(intents: readonly Intent[]): Promise<Changes> {
+    return this.stored.inTurn(() => this.view.plan(this.slotOf(intents).writes));
+  }
+
+  save(intents: readonly Intent[], options: SaveOptions): Promise<Changes> {
+    // A double tap repeats the same facts under the same ids, and gets the first tap's answer.
+    const text = intents.some(({ type }) => createsFact(type)) ? JSON.stringify(intents) : null;
+    const repeated = this.recent.find((each) => each.intents === text);
+    if (repeated) return repeated.result;
+
+    const result = this.stored
+      .inTurn(() => this.store(intents, options))
+      .catch((error: unknown) => {
+        this.recent = this.recent.filter((each) => each.intents !== text);
+        throw error instanceof Refusal ? error : new Refusal(problem('not_saved'), { cause: error });
+      });
+    if (text) this.recent = [{ intents: text, result }, ...this.recent.slice(0, REMEMBERED_SAVES)];
+    return result;
+  }
+
+  private async store(intents: readonly Intent[], { draft }: SaveOptions): Promise<Changes> {
+    const { outbox, replica } = this.stored;
+    const slot = { ...this.slotOf(intents), draft };
+    const changes = await this.view.plan(slot.writes);
+    const named = [...needsOf(slot.writes).facts].flatMap((id) => {
+      const date = replica.archive.dateOf(id);
+      return date ? { id, date } : [];
+    });
+    const corrected = slot.writes.flatMap(({ type, data }) =>
+      outbox.writesOf(data.id).filter(({ write, refusal }) => refusal && write.type === type),
+    );
+
+    await outbox.add(named.length > 0 ? { ...slot, named } : slot);
+    // The save stands from here on, whatever becomes of the clearing up.
+    if (corrected.length > 0) await outbox.discard(corrected).catch(() => undefined);
+    if (draft) await this.drafts.removeUsedBy(slot).catch(() => undefined);
+    this.view.show(changes);
+    return changes;
+  }
+
+  private slotOf(intents: readonly Intent[]): Slot {
+    const { tempPrefix } = this.stored.head.data;
+    let { tempCount } = this.stored.outbox;
+    const writes = intents.map(({ type, data }): Write => {
+      const isNumbered = type === 'sale.create' || type === 'return.create';
+      const whole = isNumbered
+        ? { ...data, tempNumber: `${tempPrefix}-${String(++tempCount).padStart(4, '0')}` }
+        : data;
+      return {
+        id: this.sources.newId(),
+        at: instantAt(this.nextTime()),
+        ...parseCommand({ type, data: whole }),
+      };
+    });
+    return { writes, tempCount };
+  }
+
+  private nextTime(): number {
+    const now = this.sources.now();
+    this.lastTime = now > this.lastTime || this.lastTime - now > LONGEST_BURST_MS ? now : this.lastTime + 1;
+    return this.lastTime;
+  }
+}
