@@ -1,5 +1,6 @@
 import activity from '@/core/locales/en/activity.json';
 import errors from '@/core/locales/en/errors.json';
+import ledger from '@/core/locales/en/ledger.json';
 
 import accounts from './accounts.json';
 import backup from './backup.json';
@@ -31,6 +32,7 @@ import transfer from './transfer.json';
 export const en = {
   activity,
   errors,
+  ledger,
   accounts,
   backup,
   collect,
