@@ -93,7 +93,9 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['^(.*[lL]abel|.*[tT]itle|.*[hH]int|placeholder|message|body|caption|text|alt|error)$'],
+            include: [
+              '^(.*[lL]abel|.*[tT]itle|(?!enterKey).*[hH]int|placeholder|message|body|caption|text|alt|error)$',
+            ],
           },
           words: { exclude: ['[^\\p{L}]+'].map((pattern) => new RegExp(`^${pattern}$`, 'u')) },
         },

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { corner, size, space, themedStyles } from '@/src/theme';
+
+import { AppText, useUnfoldOnError } from '../ui';
+
+export interface FieldWords {
+  label: string;
+  hint?: string;
+  /** Takes the hint's place. */
+  error?: string | null;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: FieldWords & { children: ReactNode }): ReactElement {
+  const styles = useFieldStyles();
+  useUnfoldOnError(error);
+  return (
+    <View style={styles.labelled}>
+      <AppText variant="label" tone="soft">
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="label" tone="bad">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="small" tone="soft">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const BORDER = 2;
+
+export const useFieldStyles = themedStyles(({ colors, lettering, direction }) => ({
+  labelled: { gap: 6 },
+  box: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: corner.control,
+    borderWidth: BORDER,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  focused: { borderColor: colors.brand, backgroundColor: colors.card },
+  faulty: { borderColor: colors.bad },
+  locked: { borderColor: colors.hairline, backgroundColor: 'transparent' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2 * BORDER,
+    paddingHorizontal: space[4] - BORDER,
+    paddingVertical: space[2],
+    fontFamily: lettering.body.fontFamily,
+    fontSize: lettering.body.fontSize,
+    color: colors.ink,
+    // Unlike text, an input's alignment is mirrored on no platform.
+    textAlign: direction === 'rtl' ? 'right' : 'left',
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  before: { marginStart: space[4] - BORDER, marginEnd: -space[2] },
+  after: { marginEnd: space[4] - BORDER },
+}));

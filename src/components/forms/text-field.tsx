@@ -1,0 +1,124 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { space, themedStyles, useTheme } from '@/src/theme';
+
+import { AppText, IconButton } from '../ui';
+import { Labelled, useFieldStyles, type FieldWords } from './labelled';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+/** react-native-web knows only `blurOnSubmit`. */
+const MOVES_ON = { enterKeyHint: 'next', submitBehavior: 'submit', blurOnSubmit: false } as const;
+
+const CONTENTS = {
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...AS_TYPED, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel' },
+  digits: { inputMode: 'numeric' },
+  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  password: { ...AS_TYPED, autoComplete: 'current-password' },
+  newPassword: { ...AS_TYPED, autoComplete: 'new-password' },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps
+  extends FieldWords, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
+  value: string;
+  onChange: (text: string) => void;
+  /** Picks the keypad and autofill. A password is hidden, with a button to show it. */
+  content?: keyof typeof CONTENTS;
+  prefix?: string;
+  suffix?: string;
+  /** An `IconButton` inside the box. */
+  action?: ReactNode;
+  /** For the one figure that a screen is about. */
+  large?: boolean;
+  /** Makes the return key "next", and keeps the keyboard up. */
+  onNext?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  onChange,
+  content,
+  prefix,
+  suffix,
+  action,
+  large,
+  onNext,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const field = useFieldStyles();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const isSecret = content === 'password' || content === 'newPassword';
+  const unitVariant = large ? 'title' : 'strong';
+
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <View
+        style={[
+          field.box,
+          focused && field.focused,
+          input.readOnly && field.locked,
+          error ? field.faulty : null,
+        ]}
+      >
+        {prefix ? (
+          <AppText aria-hidden variant={unitVariant} tone="soft" style={field.before}>
+            {prefix}
+          </AppText>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          secureTextEntry={isSecret && !revealed}
+          placeholderTextColor={colors.soft}
+          cursorColor={colors.brand}
+          keyboardAppearance={scheme}
+          {...(content && CONTENTS[content])}
+          {...(onNext && { ...MOVES_ON, onSubmitEditing: onNext })}
+          {...input}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[field.input, large && styles.large, input.multiline && styles.multiline]}
+        />
+        {suffix ? (
+          <AppText aria-hidden variant={unitVariant} tone="soft" style={field.after}>
+            {suffix}
+          </AppText>
+        ) : null}
+        {isSecret && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            tone="soft"
+            label={revealed ? t('common.hideTyped') : t('common.showTyped')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+        {action}
+      </View>
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles(({ lettering }) => ({
+  large: { minHeight: 64, fontFamily: lettering.title.fontFamily, fontSize: lettering.title.fontSize },
+  multiline: { minHeight: 96, paddingVertical: space[3], textAlignVertical: 'top' },
+}));

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+
+import { corner, lift, size, space, themedStyles } from '@/src/theme';
+
+import { Notice } from '../ui';
+import { PageHeader, type PageHeaderProps } from './page-header';
+import { SCROLLING } from './scrolling';
+
+interface PageProps extends PageHeaderProps {
+  children?: ReactNode;
+  /** Stays under the header: a search box, filters. */
+  pinned?: ReactNode;
+  /** False for a body that scrolls itself, such as an `ItemList`. It then has no margins. */
+  scroll?: boolean;
+  /** The screen's main actions, on the floating bar. */
+  footer?: ReactNode;
+  /** At the bottom like `footer`, for a bar that draws its own ground. */
+  dock?: ReactNode;
+  /** Why the main action failed, shown just above it. */
+  error?: string | null;
+  /** Uses a tablet's whole width in place of one centred column. */
+  wide?: boolean;
+}
+
+const ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
+
+export function Page({
+  children,
+  pinned,
+  scroll = true,
+  footer,
+  dock,
+  error,
+  wide,
+  ...header
+}: PageProps): ReactElement {
+  const styles = useStyles();
+  const column = wide ? null : styles.column;
+
+  return (
+    <SafeAreaView role="main" edges={header.tab ? ABOVE_TAB_BAR : undefined} style={styles.page}>
+      {/* Edge-to-edge Android does not resize for the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={column}>
+          <PageHeader {...header} />
+          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        </View>
+        {scroll ? (
+          <ScrollView {...SCROLLING} style={styles.fill} contentContainerStyle={[styles.content, column]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {error || dock || footer ? (
+          <View style={[styles.bottom, styles.column]}>
+            {error ? <Notice tone="bad" message={error} /> : null}
+            {dock}
+            {footer ? <View style={styles.bar}>{footer}</View> : null}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  pinned: { gap: space[2], paddingHorizontal: size.margin, paddingBottom: space[2] },
+  content: {
+    flexGrow: 1,
+    gap: space[4],
+    paddingHorizontal: size.margin,
+    paddingTop: space[1],
+    paddingBottom: space[6],
+  },
+  bottom: { gap: space[2], paddingHorizontal: space[3], paddingBottom: space[3] },
+  bar: {
+    gap: space[2],
+    padding: space[2],
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    ...lift.floating,
+  },
+}));

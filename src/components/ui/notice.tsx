@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, space, useTheme, type Mood } from '@/src/theme';
+
+import { AppText } from './app-text';
+import { Button, type Action } from './button';
+import { Icon, type IconName } from './icon';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Mood;
+  icon?: IconName;
+  action?: Action;
+}
+
+const ICONS: Record<Mood, IconName> = {
+  soft: 'information-outline',
+  brand: 'information-outline',
+  good: 'check-circle-outline',
+  caution: 'alert-outline',
+  bad: 'alert-circle-outline',
+};
+
+export function Notice({
+  message,
+  title,
+  tone = 'brand',
+  icon = ICONS[tone],
+  action,
+}: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon name={icon} size={20} tone={tone} />
+      <View style={styles.words}>
+        {title ? (
+          <AppText variant="strong" tone={tone}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="small">{message}</AppText>
+        {action && (
+          <Button
+            {...action}
+            variant="quiet"
+            compact
+            style={[styles.action, { backgroundColor: colors.card }]}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space[3],
+    paddingHorizontal: space[4],
+    paddingVertical: space[3],
+    borderRadius: corner.control,
+  },
+  words: { flex: 1, alignSelf: 'center', gap: 2 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space[2] },
+});
