@@ -6,8 +6,8 @@ const LANDING_PATH = '/oauth';
 const CHANNEL = 'dev.sign-in';
 
 /**
- * The server's Cross-Origin-Opener-Policy cuts a popup off from its opener, which then cannot even tell
- * whether it is open. So the answer comes by broadcast, and cancelling is a button on the opener.
+ * Any page on the way with a Cross-Origin-Opener-Policy cuts the popup off from its opener, which then
+ * cannot tell whether it is open. So the answer comes by broadcast, and cancelling is a button on the opener.
  */
 export function createSignInPopup(): SignInWindow {
   return {
