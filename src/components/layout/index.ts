@@ -1,6 +1,6 @@
 export { Column, Row } from './flex';
 export { goBack } from './go-back';
 export { ItemList } from './item-list';
-export { Page } from './page';
+export { Page, PageBannerContext } from './page';
 export { SCROLLING } from './scrolling';
 export { ThemeScope } from './theme-scope';

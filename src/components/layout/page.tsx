@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
@@ -24,6 +24,9 @@ interface PageProps extends PageHeaderProps {
   wide?: boolean;
 }
 
+/** Lets whatever wraps a screen put a notice under that screen's header. */
+export const PageBannerContext = createContext<ReactNode>(null);
+
 const ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
 
 export function Page({
@@ -37,6 +40,7 @@ export function Page({
   ...header
 }: PageProps): ReactElement {
   const styles = useStyles();
+  const banner = useContext(PageBannerContext);
   const column = wide ? null : styles.column;
 
   return (
@@ -45,6 +49,7 @@ export function Page({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>
           <PageHeader {...header} />
+          {banner ? <View style={styles.pinned}>{banner}</View> : null}
           {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         </View>
         {scroll ? (
