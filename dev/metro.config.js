@@ -1,0 +1,8 @@
+const { dirname } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+config.watchFolders = [dirname(module.path)];
+
+module.exports = config;

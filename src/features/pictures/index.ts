@@ -1,0 +1,3 @@
+export { PictureField, StoredPictureField } from './picture-field';
+export { StoredPicture } from './stored-picture';
+export { usePictureUri } from './use-picture-uri';

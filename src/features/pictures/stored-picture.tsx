@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Avatar } from '@/src/components/ui';
+
+import { usePictureUri } from './use-picture-uri';
+
+interface StoredPictureProps extends Omit<ComponentProps<typeof Avatar>, 'uri'> {
+  url: string | null | undefined;
+}
+
+/** A logo or a product's photo, with the name's initials while there is none. */
+export function StoredPicture({ url, ...avatar }: StoredPictureProps): ReactElement {
+  return <Avatar square {...avatar} uri={usePictureUri(url)} />;
+}

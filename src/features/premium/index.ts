@@ -1,0 +1,7 @@
+export { AdSlot } from './ad-slot';
+export type { PremiumFeature } from './features';
+export { PremiumGate } from './premium-gate';
+export { PremiumField, usePremiumGuard } from './premium-guard';
+export { PremiumTag } from './premium-tag';
+export { RoleGate } from './role-gate';
+export { usePremium } from './use-premium';

@@ -1,0 +1,40 @@
+import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { useAccount } from '@/src/providers';
+import { useTheme } from '@/src/theme';
+
+import { NO_HEADER } from './screen-stack';
+
+/** Exactly one group is open at a time, and the router moves into it when the session changes. */
+export function RootLayout(): ReactElement {
+  const account = useAccount();
+  const { colors, scheme, direction } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, scheme],
+  );
+  const hasShop = Boolean(account?.businessId);
+
+  return (
+    <ThemeProvider value={theme}>
+      <LocaleProvider direction={direction}>
+        <Stack screenOptions={NO_HEADER}>
+          <Stack.Protected guard={hasShop}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={account !== null && !hasShop}>
+            <Stack.Screen name="(welcome)" />
+          </Stack.Protected>
+          <Stack.Protected guard={account === null}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      </LocaleProvider>
+    </ThemeProvider>
+  );
+}

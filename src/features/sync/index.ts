@@ -1,0 +1,2 @@
+export { SyncChip, useSyncStatus } from './sync-chip';
+export { MarkedRow, SyncBadge, SyncNotice, useMark } from './sync-mark';

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Tappable, type IconName } from '@/src/components/ui';
+import { useFormat } from '@/src/i18n';
+import { useBooksState } from '@/src/providers';
+import { size, space, type Mood } from '@/src/theme';
+
+import { openBackup } from './sync-mark';
+import { syncStatusOf, type SyncStatus } from './sync-status';
+
+interface Look {
+  icon: IconName;
+  tone: Mood;
+}
+
+const LOOKS: Record<SyncStatus['kind'], Look> = {
+  refused: { icon: 'cloud-alert-outline', tone: 'bad' },
+  failed: { icon: 'cloud-alert-outline', tone: 'bad' },
+  offlineWaiting: { icon: 'cloud-off-outline', tone: 'caution' },
+  offline: { icon: 'cloud-off-outline', tone: 'soft' },
+  restoring: { icon: 'cloud-download-outline', tone: 'brand' },
+  waiting: { icon: 'cloud-upload-outline', tone: 'caution' },
+  backedUp: { icon: 'cloud-check-outline', tone: 'good' },
+};
+
+export function useSyncStatus(): Look & { label: string } {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, count } = useBooksState(syncStatusOf);
+  return {
+    ...LOOKS[kind],
+    label: t(`sync.status.${kind}`, { count, percent: format.percent(String(count)) }),
+  };
+}
+
+export function SyncChip(): ReactElement {
+  const { t } = useTranslation();
+  const status = useSyncStatus();
+  return (
+    <Tappable
+      aria-label={t('sync.chip', { status: status.label })}
+      onPress={openBackup}
+      style={styles.target}
+    >
+      <Badge {...status} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexShrink: 1, minHeight: size.target, justifyContent: 'center', paddingHorizontal: space[1] },
+});
