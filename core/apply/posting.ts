@@ -19,42 +19,35 @@ export function nextNumber({ business, context }: Step, type: DocumentType, temp
   return context.numbering === 'final' ? documentNumber(type, business.nextDocNumber) : tempNumber;
 }
 
-/** For a fact that comes last: the open entries that it uses up, and none of the settled history. */
-async function reachedByAppending(
-  books: BookSource,
-  customer: Customer,
-  fact: Fact,
-  effect: bigint,
-): Promise<readonly Fact[]> {
-  // Open charges and waiting credit never stand side by side, so the balance says which of the two is there.
-  if (effect * cents(customer.balance) >= 0n) return [];
-  const named = namedInvoice(fact);
-  const ids: string[] = [];
-  let left = absolute(effect);
-  for (const { id, open } of [...(await books.openEntries(customer.id))].sort(compareEntries)) {
-    if (left <= 0n && id !== named) continue;
-    ids.push(id);
-    left -= cents(open);
-  }
-  return books.facts(ids);
+async function entriesAfter(books: BookSource, customer: Customer, fact: Fact): Promise<readonly Fact[]> {
+  if (entryOrder(fact) >= (customer.lastEntry ?? '')) return [];
+  const sinceThatDay = await books.entriesFrom(customer.id, fact.date);
+  return books.facts(sinceThatDay.filter((each) => compareEntries(each, fact) > 0).map(({ id }) => id));
 }
 
-/** For a back-dated or voided fact: the entries after it, whatever those are linked with, and what is open. */
-async function reachedByRewinding(
+/** The earlier entries that `retaken` are linked with or may come to use up. No other settled history is read. */
+async function entriesReached(
   books: BookSource,
   customer: Customer,
-  fact: Fact,
+  retaken: Fact[],
 ): Promise<readonly Fact[]> {
-  const sinceThatDay = await books.entriesFrom(customer.id, fact.date);
-  const after = await books.facts(
-    sinceThatDay.filter((each) => compareEntries(each, fact) > 0).map(({ id }) => id),
-  );
-  const retaken = [fact, ...after];
-  const earlier = new Set(
-    [...(await books.openEntries(customer.id)), ...retaken.flatMap(linksOf)].map(({ id }) => id),
-  );
-  for (const { id } of retaken) earlier.delete(id);
-  return after.concat(await books.facts([...earlier]));
+  const ids = new Set(retaken.flatMap(linksOf).map(({ id }) => id));
+  const retakenIds = new Set(retaken.map(({ id }) => id));
+  // Open charges and waiting credit never stand side by side, so the balance says which of the two is there.
+  const balance = cents(customer.balance);
+  const takers = retaken.filter((each) => !each.voided && effectOf(each) * balance < 0n);
+
+  if (takers.length > 0) {
+    const named = new Set(takers.map(namedInvoice));
+    let left = takers.reduce((sum, each) => sum + absolute(effectOf(each)), 0n);
+    for (const { id, open } of [...(await books.openEntries(customer.id))].sort(compareEntries)) {
+      if (retakenIds.has(id) || (left <= 0n && !named.has(id))) continue;
+      ids.add(id);
+      left -= cents(open);
+    }
+  }
+  const earlier = [...ids].filter((id) => !retakenIds.has(id));
+  return earlier.length > 0 ? books.facts(earlier) : [];
 }
 
 async function lastPayment(
@@ -80,18 +73,15 @@ async function lastPayment(
 async function postToAccount(step: Step, customerId: string, fact: Fact): Promise<Changes> {
   const before = await mustFind(step, 'customers', customerId);
   const effect = effectOf(fact);
-  const order = entryOrder(fact);
-  const others =
-    !fact.voided && order > (before.lastEntry ?? '')
-      ? await reachedByAppending(step.books, before, fact, effect)
-      : await reachedByRewinding(step.books, before, fact);
+  const after = await entriesAfter(step.books, before, fact);
+  const reached = await entriesReached(step.books, before, [fact, ...after]);
 
-  const changes = factChanges(allocateFrom(fact, others));
+  const changes = factChanges(allocateFrom(fact, [...after, ...reached]));
   changes.customers = [
     {
       ...before,
       balance: money(cents(before.balance) + (fact.voided ? -effect : effect)),
-      lastEntry: later(before.lastEntry ?? '', order),
+      lastEntry: later(before.lastEntry ?? '', entryOrder(fact)),
       ...(isPayment(fact) && (await lastPayment(step.books, before, fact))),
     },
   ];
