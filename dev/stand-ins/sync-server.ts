@@ -93,6 +93,12 @@ export class SyncServer {
     seat?.shop.change({ businesses: [{ ...seat.business, premiumUntil, premium }] });
   }
 
+  /** Answers with a function that puts this owner's shop back as it is now, between two calls. */
+  dump(ownerEmail: string): () => Promise<void> {
+    const restore = this.shopOf(ownerEmail).dump();
+    return () => this.inTurn(async () => restore());
+  }
+
   expireTokens(): void {
     this.tokens.clear();
   }

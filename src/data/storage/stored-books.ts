@@ -65,7 +65,9 @@ export class StoredBooks {
   async commit(pulled: Pulled, after: Partial<HeadData>, show: () => Promise<void>): Promise<void> {
     const replica = pulled.fresh ? await this.emptyReplica() : this.replica;
     const included = pulled.included.flatMap((id) => this.outbox.queue.get(id) ?? []);
-    const confirms = included.map(({ slot, write }): Confirmation => [slot, write.id]);
+    // A new generation has a new journal, which must also remember what the old one confirmed.
+    const confirmed = pulled.fresh ? [...this.outbox.confirmed, ...included] : included;
+    const confirms = confirmed.map(({ slot, write }): Confirmation => [slot, write.id]);
     // The older lane holds only records that have not changed since the first page, so it can go first.
     if (countChanges(pulled.older) > 0) await replica.archive.file(pulled.older, 'older');
     if (countChanges(pulled.changes) + included.length === 0) return this.head.write(after);

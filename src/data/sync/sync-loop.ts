@@ -193,10 +193,10 @@ export class SyncLoop {
     const missing = outbox.pending().filter(({ stage }) => stage === 'accepted');
     if (missing.length === 0) return;
     outbox.advance(missing, 'sent');
-    // Twice in a row, it waits for the next round rather than spend the user's data in a loop.
-    const again = missing.some((item) => this.missedOnce.has(item));
+    // The second time, the cursor itself is in doubt. That waits for the next round, so it cannot loop.
+    this.mustResend = missing.some((item) => this.missedOnce.has(item));
     for (const item of missing) this.missedOnce.add(item);
-    if (again) refuse('server_error');
+    if (this.mustResend) refuse('server_error');
   }
 
   /** A write refused for naming something unknown goes again once that something has arrived. */
