@@ -38,7 +38,7 @@ export function ConfirmDialog(): ReactElement | null {
     <Overlay id={DIALOG_ID} label={question.title} onDismiss={() => answer(false)}>
       <View style={styles.centre}>
         <View style={styles.dialog}>
-          <ScrollView {...SCROLLING} contentContainerStyle={styles.words}>
+          <ScrollView {...SCROLLING} style={styles.hug} contentContainerStyle={styles.words}>
             <AppText role="heading" variant="heading">
               {question.title}
             </AppText>
@@ -77,7 +77,10 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space[5],
     padding: space[5],
     borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  hug: { flexGrow: 0 },
   words: { gap: space[2] },
 }));

@@ -72,7 +72,7 @@ function OpenSheet({
           <View {...grip}>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <View style={styles.fill}>
+              <View style={styles.words}>
                 {!titleHidden && (
                   <AppText role="heading" variant="title" numberOfLines={2}>
                     {title}
@@ -88,7 +88,7 @@ function OpenSheet({
             </View>
           </View>
           {scroll ? (
-            <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
+            <ScrollView {...SCROLLING} style={styles.hug} contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           ) : (
@@ -124,6 +124,8 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   fill: { flex: 1 },
+  hug: { flexGrow: 0 },
+  words: { flex: 1, paddingVertical: space[2] },
   handle: {
     width: space[10],
     height: space[1],

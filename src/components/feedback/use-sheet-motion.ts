@@ -30,6 +30,7 @@ export function useSheetMotion(onPulledDown: () => void): {
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
+        onPanResponderTerminationRequest: () => false,
         onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
         onPanResponderTerminate: () => settle(offset),
         onPanResponderRelease: (_, { dy }) => {

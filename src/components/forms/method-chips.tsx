@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { METHODS, type Method } from '@/core/records';
+import { corner, size, space, themedStyles } from '@/src/theme';
 
-import { ChoiceChips, type IconName } from '../ui';
+import { AppText, Icon, Tappable, type IconName } from '../ui';
 import { Labelled } from './labelled';
 
 export const METHOD_ICONS: Record<Method, IconName> = {
@@ -22,15 +24,44 @@ interface MethodChipsProps {
 export function MethodChips({ label, value, onChange }: MethodChipsProps): ReactElement {
   const { t } = useTranslation();
   const name = label ?? t('common.paidBy');
-  // Only the chosen one has its icon, so that all four fit one line of a phone.
-  const options = METHODS.map((method) => ({
-    value: method,
-    label: t(`common.method.${method}`),
-    icon: method === value ? METHOD_ICONS[method] : undefined,
-  }));
+  const styles = useStyles();
   return (
     <Labelled label={name}>
-      <ChoiceChips label={name} options={options} value={value} onChange={onChange} />
+      <View role="radiogroup" aria-label={name} style={styles.row}>
+        {METHODS.map((method) => {
+          const chosen = method === value;
+          return (
+            <Tappable
+              key={method}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(method)}
+              style={[styles.chip, chosen && styles.chosen]}
+            >
+              <Icon name={METHOD_ICONS[method]} size={20} tone={chosen ? 'onBrand' : 'brand'} />
+              <AppText variant="label" tone={chosen ? 'onBrand' : 'ink'}>
+                {t(`common.method.${method}`)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
     </Labelled>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: {
+    flexGrow: 1,
+    minWidth: '20%',
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space[1],
+    paddingVertical: space[2],
+    borderRadius: corner.control,
+    backgroundColor: colors.field,
+  },
+  chosen: { backgroundColor: colors.brand },
+}));

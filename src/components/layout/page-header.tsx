@@ -57,10 +57,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space[1],
     paddingStart: size.margin,
-    paddingEnd: space[3],
+    paddingEnd: size.margin,
     paddingVertical: space[2],
   },
-  withBack: { paddingStart: space[2] },
+  withBack: { paddingStart: space[2], paddingEnd: space[3] },
   leading: { marginEnd: space[2] },
   words: { flex: 1 },
 });

@@ -1,5 +1,5 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSingleFlight } from '@/src/hooks';
 import { corner, size, space, themedStyles, useTheme } from '@/src/theme';
@@ -9,6 +9,10 @@ import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 
 const TONES = { primary: 'onBrand', secondary: 'ink', quiet: 'brand', danger: 'bad' } as const;
+
+/** Below this width, buttons in a row give up their icons to stay on one line. */
+const CRAMPED_BELOW = 360;
+const Cramped = createContext(false);
 
 export interface Action {
   label: string;
@@ -40,6 +44,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const [press, running] = useSingleFlight(busy ? undefined : onPress);
+  const isCramped = useContext(Cramped);
   const isBusy = busy || running;
   const tone = TONES[variant];
 
@@ -52,7 +57,7 @@ export function Button({
       style={[styles.button, styles[variant], compact && styles.compact, style]}
     >
       <View style={[styles.face, isBusy && styles.unseen]}>
-        {icon && <Icon name={icon} size={20} tone={tone} />}
+        {icon && !isCramped && <Icon name={icon} size={20} tone={tone} />}
         <AppText variant={compact ? 'label' : 'strong'} tone={tone} align="center" style={styles.label}>
           {label}
         </AppText>
@@ -65,10 +70,13 @@ export function Button({
 /** Buttons side by side, which stack when their labels need the room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
-    </View>
+    <Cramped value={width < CRAMPED_BELOW}>
+      <View style={styles.row}>
+        {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
+      </View>
+    </Cramped>
   );
 }
 

@@ -37,6 +37,7 @@ export function FigureCard({
   return (
     <View style={styles.card}>
       <Band onPress={onPress} style={styles.head}>
+        <Tally />
         <AppText variant="label" tone="onDarkSoft" style={styles.label}>
           {label}
         </AppText>
@@ -72,6 +73,21 @@ export function FigureCard({
   );
 }
 
+const UPRIGHTS = [1, 2, 3, 4];
+
+/** Five counted in chalk, as on a shop's slate. */
+function Tally(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View needsOffscreenAlphaCompositing style={styles.tally}>
+      {UPRIGHTS.map((stroke) => (
+        <View key={stroke} style={styles.upright} />
+      ))}
+      <View style={styles.across} />
+    </View>
+  );
+}
+
 interface BandProps {
   onPress?: () => void;
   style: StyleProp<ViewStyle>;
@@ -95,6 +111,27 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: space[5],
     paddingVertical: space[3],
     backgroundColor: colors.figureFoot,
+  },
+  tally: {
+    position: 'absolute',
+    end: space[4],
+    bottom: -space[3],
+    paddingHorizontal: space[4],
+    flexDirection: 'row',
+    gap: 10,
+    opacity: 0.25,
+    transform: [{ rotate: '8deg' }],
+  },
+  upright: { width: 7, height: 76, borderRadius: corner.pill, backgroundColor: colors.tan },
+  across: {
+    position: 'absolute',
+    top: space[8],
+    start: 0,
+    end: 0,
+    height: 7,
+    borderRadius: corner.pill,
+    backgroundColor: colors.tan,
+    transform: [{ rotate: '-28deg' }],
   },
   footWords: { flex: 1, minWidth: '35%' },
 }));

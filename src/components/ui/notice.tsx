@@ -38,13 +38,15 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon} size={20} tone={tone} />
-      <View style={styles.words}>
-        {title ? (
-          <AppText variant="strong" tone={tone}>
-            {title}
-          </AppText>
-        ) : null}
-        <AppText variant="small">{message}</AppText>
+      <View style={styles.body}>
+        <View style={styles.words}>
+          {title ? (
+            <AppText variant="strong" tone={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant="small">{message}</AppText>
+        </View>
         {action && (
           <Button
             {...action}
@@ -67,6 +69,15 @@ const styles = StyleSheet.create({
     paddingVertical: space[3],
     borderRadius: corner.control,
   },
-  words: { flex: 1, alignSelf: 'center', gap: 2 },
-  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space[2] },
+  body: {
+    flex: 1,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space[2],
+  },
+  // A short action stays beside the words; a long one drops below them.
+  words: { flexGrow: 1, flexBasis: '64%', alignSelf: 'flex-start', gap: 2 },
+  action: { maxWidth: '100%' },
 });

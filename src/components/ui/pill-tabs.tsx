@@ -41,9 +41,9 @@ export function PillTabs<T extends string | number>({
 
 const useStyles = themedStyles(({ colors }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: corner.card, backgroundColor: colors.field },
-  target: { flexGrow: 1, minHeight: size.target, maxWidth: '100%', padding: space[1] },
+  target: { flexGrow: 1, maxWidth: '100%', padding: space[1] },
   pill: {
-    flexGrow: 1,
+    minHeight: size.target - space[2],
     justifyContent: 'center',
     paddingHorizontal: space[2],
     paddingVertical: space[1],
