@@ -1,0 +1,1 @@
+export { DesignsScreen as default } from '@/src/features/documents/designs/designs-screen';
