@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { LoadingState } from '@/src/components/feedback';
 import { useFormat, useProblemText } from '@/src/i18n';
@@ -33,9 +34,11 @@ export function FirstLoadScreen(): ReactElement {
       title={t('start.firstLoad.title')}
       message={t('start.firstLoad.message')}
     >
-      <LoadingState
-        label={arriving > 0 ? t('start.firstLoad.received', { number: format.count(arriving) }) : undefined}
-      />
+      <View testID="first-load">
+        <LoadingState
+          label={arriving > 0 ? t('start.firstLoad.received', { number: format.count(arriving) }) : undefined}
+        />
+      </View>
     </HoldingPage>
   );
 }

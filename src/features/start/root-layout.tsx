@@ -1,5 +1,5 @@
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { useAccount } from '@/src/providers';
 import { useTheme } from '@/src/theme';
@@ -7,7 +7,7 @@ import { useTheme } from '@/src/theme';
 import { NO_HEADER } from './screen-stack';
 
 /** Exactly one group is open at a time, and the router moves into it when the session changes. */
-export function RootLayout(): ReactElement {
+export function RootLayout(): ReactElement | null {
   const account = useAccount();
   const { colors, scheme, direction } = useTheme();
   const theme = useMemo(
@@ -19,7 +19,10 @@ export function RootLayout(): ReactElement {
     [colors, scheme],
   );
   const hasShop = Boolean(account?.businessId);
+  // A guard that turns a link away during the router's very first render leaves the address unchanged.
+  const hasRouterStarted = useDeferredValue(true, false);
 
+  if (!hasRouterStarted) return null;
   return (
     <ThemeProvider value={theme}>
       <LocaleProvider direction={direction}>
