@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -15,16 +15,33 @@ interface SearchBoxProps {
   /** An `IconButton` inside the box. */
   action?: ReactNode;
   autoFocus?: boolean;
-  onSubmitEditing?: () => void;
+  /** Gets the text in the box, which `value` may not have caught up with. */
+  onSubmitEditing?: (text: string) => void;
   ref?: Ref<TextInput>;
 }
 
-export function SearchBox({ onChange, label, action, ...input }: SearchBoxProps): ReactElement {
+export function SearchBox({
+  value,
+  onChange,
+  onSubmitEditing,
+  label,
+  action,
+  ...input
+}: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
   const name = label ?? t('common.search');
+  const [text, showText] = useOptimistic(value);
+
+  // Only the box answers a key at once. The screen and its list follow in a render that the next key can interrupt.
+  function change(next: string): void {
+    startTransition(() => {
+      showText(next);
+      onChange(next);
+    });
+  }
 
   return (
     <View style={[styles.box, focused && styles.focused]}>
@@ -42,13 +59,15 @@ export function SearchBox({ onChange, label, action, ...input }: SearchBoxProps)
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={change}
+        onSubmitEditing={() => onSubmitEditing?.(text)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}
       />
-      {input.value !== '' && (
-        <IconButton icon="close-circle" tone="soft" label={t('common.clear')} onPress={() => onChange('')} />
+      {text !== '' && (
+        <IconButton icon="close-circle" tone="soft" label={t('common.clear')} onPress={() => change('')} />
       )}
       {action}
     </View>

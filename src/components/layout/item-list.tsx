@@ -77,6 +77,7 @@ export function ItemList<T>({
       // Anchoring would hide a new first row, and jump when a list is sorted again.
       maintainVisibleContentPosition={UNANCHORED}
       onEndReachedThreshold={1}
+      drawDistance={DRAWN_AHEAD}
       contentContainerStyle={look === 'bare' ? undefined : styles[look]}
       ListHeaderComponent={
         header ? <View style={[look !== 'bare' && styles.header, aligned]}>{header}</View> : null
@@ -88,6 +89,8 @@ export function ItemList<T>({
 }
 
 const UNANCHORED = { disabled: true };
+/** Every search redraws these unseen rows too. */
+const DRAWN_AHEAD = 150;
 const HALF_GAP = space[3] / 2;
 
 const useStyles = themedStyles(({ colors }) => ({

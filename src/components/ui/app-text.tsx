@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_ALIGN, themedStyles, useTheme, type Alignment, type TextVariant, type Tone } from '@/src/theme';
+import { TEXT_ALIGN, themedStyles, type Alignment, type TextVariant, type Tone } from '@/src/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,12 +17,20 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  return <Text {...rest} style={[styles[variant], styles[align], { color: colors[tone] }, style]} />;
+  return <Text {...rest} style={[styles[variant], styles[align], styles[tone], style]} />;
 }
 
-const useStyles = themedStyles(({ lettering }) => ({
+const useStyles = themedStyles(({ colors, lettering }) => ({
   ...lettering,
+  ink: { color: colors.ink },
+  soft: { color: colors.soft },
+  brand: { color: colors.brand },
+  good: { color: colors.good },
+  bad: { color: colors.bad },
+  caution: { color: colors.caution },
+  onBrand: { color: colors.onBrand },
+  onDark: { color: colors.onDark },
+  onDarkSoft: { color: colors.onDarkSoft },
   start: { textAlign: TEXT_ALIGN.start },
   center: { textAlign: TEXT_ALIGN.center },
   end: { textAlign: TEXT_ALIGN.end },
