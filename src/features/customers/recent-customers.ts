@@ -1,0 +1,31 @@
+import { compareText } from '@/core/dates';
+import type { Customer } from '@/core/records';
+
+const DATE_AND_SPACE = 'YYYY-MM-DD '.length;
+
+/** When the last entry was made, or else the customer. It sorts as text. */
+function lastSeen({ lastEntry, createdAt }: Customer): string {
+  return lastEntry?.slice(DATE_AND_SPACE) ?? createdAt;
+}
+
+/** The customers last dealt with, newest first, in one pass. Deleted ones are left out. */
+export function recentCustomers(all: readonly Customer[], count: number): Customer[] {
+  const best: { seen: string; customer: Customer }[] = [];
+  for (const customer of all) {
+    if (customer.deleted) continue;
+    const seen = lastSeen(customer);
+    if (seen <= (best[count - 1]?.seen ?? '')) continue;
+    const place = best.findIndex((other) => other.seen < seen);
+    best.splice(place < 0 ? best.length : place, 0, { seen, customer });
+    if (best.length > count) best.pop();
+  }
+  return best.map(({ customer }) => customer);
+}
+
+/** All of them in that same order. */
+export function byRecency(customers: readonly Customer[]): Customer[] {
+  return customers
+    .map((customer) => ({ seen: lastSeen(customer), customer }))
+    .sort((first, second) => compareText(second.seen, first.seen))
+    .map(({ customer }) => customer);
+}
