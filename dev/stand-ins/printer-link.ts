@@ -22,7 +22,7 @@ export function createPrinterLinkStandIn(outside: Outside): PrinterLink {
         if (piece.length > PIECE_SIZE) throw new Error(`A piece holds at most ${PIECE_SIZE} bytes`);
         link = 'writing';
         await Promise.resolve();
-        link = 'idle';
+        if (link === 'writing') link = 'idle';
         if (!outside.state.printed.includes(received)) outside.state.printed.push(received);
         received.push(...piece);
         outside.changed();
