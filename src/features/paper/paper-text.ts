@@ -32,7 +32,7 @@ export function paperText(paper: Paper, length: 'full' | 'brief'): string {
       number ? `${title} ${number}` : title,
       stamp?.kind === 'void' && stamp.text,
       party && pair({ label: party.label, value: isolated(party.name) }),
-      ...paper.facts.map(pair),
+      ...paper.facts.filter((fact) => !paper.totals.includes(fact)).map(pair),
     ],
     ...(length === 'full' ? tables : []),
     paper.totals.map(pair),

@@ -63,6 +63,7 @@ export function statementPaper(stationery: Stationery, customer: Addressee, stat
     headline: closing,
     tables: rows.length > 0 ? [rowsTable(stationery, rows)] : [],
     totals: [
+      opening,
       { label: t('paper.statement.charged'), value: sumOf(1) },
       { label: t('paper.statement.credited'), value: sumOf(-1) },
       closing,

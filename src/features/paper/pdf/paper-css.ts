@@ -1,6 +1,7 @@
 import { stampInks } from '@/src/theme/paper';
 
 import { DESIGNS, type DesignId } from '../designs';
+import { joinDetails, type Paper } from '../paper';
 
 const SHARED = `
 @page { @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; font: 8pt var(--body); color: var(--quiet) } }
@@ -10,6 +11,7 @@ html:lang(ar), html:lang(hi) { --tracking: 0 }
 body { font: 9.5pt/1.45 var(--body); font-synthesis: none; color: var(--text); overflow-wrap: anywhere }
 h1, h2, h3, b, th { font-weight: 600 }
 h1, h2 { font-family: var(--display); line-height: 1.2 }
+h1:lang(ar), h2:lang(ar), h1:lang(hi), h2:lang(hi) { line-height: 1.55 }
 h1 { font-size: 22pt; color: var(--accent) }
 h2 { font-size: 15pt; margin-bottom: 3pt }
 h3, th { font-size: 7.5pt; color: var(--quiet); text-transform: uppercase; letter-spacing: var(--tracking) }
@@ -42,6 +44,7 @@ tr, thead, .closing, footer { break-inside: avoid }
 th, td { padding: 6.5pt 8pt; text-align: start; vertical-align: baseline }
 th, .text { white-space: nowrap }
 .name { width: 100% }
+.figure { min-width: 56pt }
 
 .closing { gap: 28pt; align-items: flex-start }
 .notes { flex: 1; padding-top: 4pt }
@@ -131,9 +134,22 @@ footer { border: 0; text-align: start; font: 600 13pt var(--display); color: var
 `,
 };
 
+/** Every character is an escape, so no text can end the string or the style sheet. */
+function cssString(text: string): string {
+  return `"${[...text].map((character) => `\\${character.codePointAt(0)?.toString(16)}`).join('')}"`;
+}
+
+/** Names the paper on its later pages, in case they come apart. */
+function runningHead({ shop, title, number }: Paper): string {
+  const content = cssString(joinDetails([shop.name, title, number]) ?? '');
+  return `
+@page { @top-center { content: ${content}; font: 8pt var(--body); color: var(--quiet) } }
+@page :first { @top-center { content: none } }`;
+}
+
 /** Font families are named after their `Typeface`. */
-export function paperCss(id: DesignId): string {
-  const { inks, display, body } = DESIGNS[id];
+export function paperCss(paper: Paper): string {
+  const { inks, display, body } = DESIGNS[paper.design];
   const fallback = '"arabic", "devanagari", sans-serif';
   const variables = {
     ...inks,
@@ -141,5 +157,5 @@ export function paperCss(id: DesignId): string {
     display: `"${display}", "${body}", ${fallback}`,
   };
   const declarations = Object.entries(variables).map(([name, value]) => `--${name}: ${value}`);
-  return `:root { ${declarations.join('; ')} }${SHARED}${LAYOUTS[id]}`;
+  return `:root { ${declarations.join('; ')} }${runningHead(paper)}${SHARED}${LAYOUTS[paper.design]}`;
 }

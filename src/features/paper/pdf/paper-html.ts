@@ -124,7 +124,7 @@ export async function paperHtml(paper: Paper, { logo, fontsOf }: PaperAssets): P
       ),
     ),
   );
-  const style = trustedHtml(`<style>${fontRules.flat().join('\n')}${paperCss(paper.design)}</style>`);
+  const style = trustedHtml(`<style>${fontRules.flat().join('\n')}${paperCss(paper)}</style>`);
   return String(
     html`<!doctype html>
       <html lang="${paper.language}" dir="${paper.direction}">
