@@ -5,6 +5,7 @@ const UNCOMPILED = [
   '@notifee',
   '@shopify/flash-list',
   '@point-of-sale',
+  '@exodus',
 ];
 
 const projectFor = (platform) => ({

@@ -1,0 +1,74 @@
+// Hermes' own TextDecoder knows only UTF-8.
+import { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import Papa from 'papaparse';
+
+import { refuse } from '@/core/errors';
+
+import { giveWay } from '../slices';
+import { HEAD_ROWS, checkRowCount, type Sheet } from './sheet';
+
+/** What Excel saves plain CSV as in the app's languages. Bytes cannot tell them apart, so the user does. */
+export const OLD_ENCODINGS = ['windows-1252', 'windows-1256'] as const;
+export type Encoding = 'utf-8' | (typeof OLD_ENCODINGS)[number];
+
+/** The comma is last, to lose a tie: it also stands inside amounts. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const CHUNK_LENGTH = 64 * 1024;
+
+function decode(bytes: Uint8Array, encoding: Encoding): string {
+  const marked = getBOMEncoding(bytes);
+  if (!marked && bytes.subarray(0, CHUNK_LENGTH).includes(0)) refuse('file_not_table');
+  try {
+    return new TextDecoder(marked ?? encoding, { fatal: true }).decode(bytes);
+  } catch {
+    return refuse('file_not_utf8');
+  }
+}
+
+/** The first words that this encoding decides the look of. */
+export function sampleIn(bytes: Uint8Array, encoding: Encoding): string {
+  const at = bytes.findIndex((byte) => byte > 0x7f);
+  const around = new TextDecoder(encoding).decode(bytes.subarray(Math.max(0, at - 20), at + 20));
+  return around.split(/[\t;|,"\r\n]/).find((cell) => /[^ -~]/.test(cell)) ?? around;
+}
+
+/** The one that splits the most rows. Papa's own guess is misled by title rows and decimal commas. */
+function delimiterOf(text: string): string {
+  const head = text.slice(0, CHUNK_LENGTH);
+  const counts = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(head, { delimiter, preview: 2 * HEAD_ROWS });
+    return data.filter((row) => row.length > 1).length / (data.length || 1);
+  });
+  return DELIMITERS[counts.indexOf(Math.max(...counts))] ?? ',';
+}
+
+export async function readCsv(bytes: Uint8Array, encoding: Encoding): Promise<Sheet> {
+  const text = decode(bytes, encoding).replace(/\r+\n|\r/g, '\n');
+  if (/^\s*(<[?!a-z]|\[?\s*\{)/i.test(text.slice(0, 100))) refuse('file_not_table');
+  const rows: string[][] = [];
+
+  async function take({ data, errors }: Papa.ParseResult<string[]>): Promise<void> {
+    // A fault in the row that the chunk cuts through is judged with the next chunk.
+    const fault = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
+    if (fault) refuse('file_bad_quotes', { row: rows.length + (fault.row ?? 0) + 1 });
+    for (const row of data) {
+      rows.push(row);
+      if (row.some(Boolean)) checkRowCount(rows.length);
+    }
+    await giveWay();
+  }
+
+  await new Promise<void>((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter: delimiterOf(text),
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+        parser.pause();
+        take(result).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(),
+    });
+  });
+  return { name: '', rows };
+}

@@ -1,0 +1,83 @@
+import { zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+
+import { refusalOf } from '@/test/support/test-shop';
+import { workbook } from '@/test/support/workbook';
+
+import { sampleIn } from './read-csv';
+import { readSheets } from './read-file';
+import { IMPORT_LIMITS, MOST_UNZIPPED_BYTES } from './sheet';
+
+const rowsOf = async (file, encoding) => (await readSheets(Buffer.from(file), encoding))[0].rows;
+const ROWS = [
+  ['Name', 'Balance'],
+  ['José', '12'],
+];
+
+describe('a CSV file', () => {
+  test.each([
+    ['commas', 'Name,Balance\nJosé,12'],
+    ['semicolons and Windows line ends', 'Name;Balance\r\nJosé;12'],
+    ['tabs and old Mac line ends', 'Name\tBalance\rJosé\t12'],
+    ['a byte-order mark', '\ufeff"Name","Balance"\n"José","12"'],
+    ['UTF-16', Buffer.from('\ufeffName\tBalance\r\nJosé\t12', 'utf16le')],
+  ])('reads with %s', async (_, file) => {
+    expect(await rowsOf(file)).toEqual(ROWS);
+  });
+
+  test('splits at semicolons though every row has a decimal comma', async () => {
+    expect(await rowsOf('Ada;1480,75\nMusa;2,50')).toEqual([
+      ['Ada', '1480,75'],
+      ['Musa', '2,50'],
+    ]);
+  });
+
+  test('in an old encoding is read only once that is named', async () => {
+    const file = Buffer.from('Name,Balance\nJosé,12', 'latin1');
+    expect(await refusalOf(rowsOf(file))).toBe('file_not_utf8');
+    expect(sampleIn(file, 'windows-1252')).toBe('José');
+    expect(await rowsOf(file, 'windows-1252')).toEqual(ROWS);
+    expect(await rowsOf([0xd3, 0xdf, 0xd1, 0x2c, 0x35], 'windows-1256')).toEqual([['سكر', '5']]);
+  });
+
+  test('keeps quoted cells whole across its chunks', async () => {
+    const rows = Array.from({ length: 9_000 }, (_, index) => [`5" nail,\nbox ${index}`, String(index)]);
+    const file = rows.map(([name, price]) => `"${name.replace('"', '""')}","${price}"`).join('\r\n');
+    expect(await rowsOf(file)).toEqual(rows);
+  });
+
+  test('with an open quote is refused by its row, since it would swallow the rest', async () => {
+    await expect(rowsOf('Name,Balance\nAda,1\n"Musa,2\nGrace,3')).rejects.toThrow('row 3');
+  });
+});
+
+describe('a workbook', () => {
+  test('gives every sheet, with numbers and text apart', async () => {
+    expect(await readSheets(workbook({ Notes: [['Hello']], Items: [['007', 2.5]] }))).toEqual([
+      { name: 'Notes', rows: [['Hello']] },
+      { name: 'Items', rows: [['007', 2.5]] },
+    ]);
+  });
+});
+
+test.each([
+  ['an old workbook', 'file_old_excel', () => [0xd0, 0xcf, 0x11, 0xe0, 0xa1]],
+  ['a PDF', 'file_not_table', () => Buffer.from('%PDF-1.7\n%âãÏÓ', 'latin1')],
+  ['a web page', 'file_not_table', () => '<html><table></table></html>'],
+  ['a picture', 'file_not_table', () => [0x89, 0x50, 0x4e, 0x47, 0, 0]],
+  ['another kind of zip', 'file_not_table', () => zipSync({ 'word/document.xml': new Uint8Array(1) })],
+  ['half a workbook', 'file_not_table', () => workbook({ Items: ROWS }).subarray(0, 200)],
+  ['too many rows', 'file_too_many_rows', () => 'a,1\n'.repeat(IMPORT_LIMITS.rows + 100)],
+  [
+    'a workbook that unzips huge',
+    'workbook_too_large',
+    () => zipSync({ 'xl/big.xml': new Uint8Array(MOST_UNZIPPED_BYTES + 1) }, { level: 1 }),
+  ],
+  [
+    'a value in the far corner',
+    'workbook_too_large',
+    () => workbook({ Items: '<row r="40000"><c r="XFD40000"><v>1</v></c></row>' }),
+  ],
+])('%s is refused', async (_, code, file) => {
+  expect(await refusalOf(rowsOf(file()))).toBe(code);
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Decimal } from '@/core/decimal';
+import type { Customer } from '@/core/records';
+import { Sheet } from '@/src/components/feedback';
+import { Avatar, Button, ListRow, RowGroup } from '@/src/components/ui';
+import { balanceFigure } from '@/src/features/import/review/balance-figure';
+import { useFormat } from '@/src/i18n';
+
+interface KnownCustomerSheetProps {
+  customers: readonly Customer[];
+  amount: Decimal;
+  /** With no customer, the debt is somebody else's. */
+  onChoose: (customer?: Customer) => void;
+  onClose: () => void;
+}
+
+const MOST_SHOWN = 20;
+
+export function KnownCustomerSheet({
+  customers,
+  amount,
+  onChoose,
+  onClose,
+}: KnownCustomerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Sheet
+      title={t('transfer.notebook.known')}
+      subtitle={t('transfer.notebook.knownHelp', { amount: format.money(amount) })}
+      onClose={onClose}
+      footer={
+        <Button variant="secondary" label={t('transfer.notebook.someoneElse')} onPress={() => onChoose()} />
+      }
+    >
+      <RowGroup>
+        {customers.slice(0, MOST_SHOWN).map((customer) => (
+          <ListRow
+            key={customer.id}
+            leading={<Avatar name={customer.name} />}
+            title={customer.name}
+            subtitle={customer.phone && format.leftToRight(customer.phone)}
+            {...balanceFigure(customer.balance, t, format)}
+            onPress={() => onChoose(customer)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
