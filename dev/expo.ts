@@ -11,6 +11,13 @@ export function spawnExpo(
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     ...options,
     cwd: __dirname,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...env },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...env,
+    },
   });
 }

@@ -27,10 +27,10 @@ const PENDING_TAP = 'dev.pending-tap';
 /** An exported build is served by the API's own server; Metro serves from another port. */
 function findServer(): string {
   const named = document.querySelector<HTMLMetaElement>('meta[name="server-url"]')?.content;
-  return checkedServerUrl(
-    named ?? (__DEV__ ? process.env.EXPO_PUBLIC_SERVER_URL : location.origin),
-    'development',
-  );
+  if (named || !__DEV__) return checkedServerUrl(named ?? location.origin, 'development');
+  // The setting has the address that a phone uses, which a browser outside a container may not reach.
+  const forPhones = new URL(checkedServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, 'development'));
+  return Object.assign(forPhones, { hostname: location.hostname }).origin;
 }
 
 const connection: Connection = {

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { closePdfPrinter } from '@/dev/pdf-route';
+import { seedSampleShops } from '@/dev/sample-shop';
 import { devServerOptions, webAppRoute } from '@/dev/server';
 import { startTestServer, type TestServer, type TestServerOptions } from '@/test/support/server';
 
@@ -22,6 +23,8 @@ interface WorkerFixtures {
   /** Override it with `test.extend` to start the server with more, such as sign-in providers. */
   serverSettings: TestServerOptions['settings'];
   server: TestServer;
+  /** The logins of the sample shops. A worker's tests share them, so look and change nothing. */
+  sample: Awaited<ReturnType<typeof seedSampleShops>>;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -35,6 +38,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker' },
   ],
+
+  sample: [async ({ server }, provide) => provide(await seedSampleShops(server)), { scope: 'worker' }],
 
   openShop: ({ server }, provide) => provide((options = {}) => TestShop.open(server, options)),
 

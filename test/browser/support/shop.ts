@@ -3,6 +3,7 @@ import type { Day } from '@/core/dates';
 import type { Customer, Payment, Product, Sale } from '@/core/records';
 import type { WriteType } from '@/core/writes';
 import { startPhone } from '@/dev/headless-phone';
+import { syncFully } from '@/dev/sample-shop';
 import { saleIntent, type SaleSketch } from '@/dev/sample-shop/intents';
 import type { Books } from '@/src/data/books';
 import type { ShopDetails } from '@/src/data/lifecycle';
@@ -35,12 +36,8 @@ export class TestShop {
     return shop;
   }
 
-  /** Throws if the server was not reached, or refused anything. */
-  async sync(): Promise<void> {
-    await this.books.sync();
-    const { sync, refused } = this.books.store.getState();
-    const problem = sync.trouble ?? refused[0]?.refusal;
-    if (problem) throw new Error(`The test shop did not sync: ${problem.message}`);
+  sync(): Promise<void> {
+    return syncFully(this.books);
   }
 
   async save(intents: readonly Intent[]): Promise<Changes> {
