@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { space, themedStyles, useTheme } from '@/src/theme';
 
@@ -88,6 +88,8 @@ export function TextField({
           {...(content && CONTENTS[content])}
           {...(onNext && { ...MOVES_ON, onSubmitEditing: onNext })}
           {...input}
+          // react-native-web selects on a timer, which can catch and then replace the first key typed.
+          selectTextOnFocus={Platform.OS !== 'web' && input.selectTextOnFocus}
           onChangeText={onChange}
           onFocus={(event) => {
             setFocused(true);

@@ -49,6 +49,9 @@ interface ShortcutProps extends Required<Action> {
   disabled?: boolean;
 }
 
+/** As on a tab bar: any larger, and four names across a phone break inside their words. */
+const LARGEST_NAME = 1.3;
+
 /** A disc with its name under it. Several share a row equally. */
 export function Shortcut({ icon, label, onPress, tone, disabled }: ShortcutProps): ReactElement {
   const styles = useStyles();
@@ -62,7 +65,7 @@ export function Shortcut({ icon, label, onPress, tone, disabled }: ShortcutProps
       style={[styles.shortcut, running && styles.pressed]}
     >
       <IconDisc name={icon} size={size.control} tone={tone} />
-      <AppText variant="caption" align="center" style={styles.name}>
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={LARGEST_NAME} style={styles.name}>
         {label}
       </AppText>
     </Tappable>

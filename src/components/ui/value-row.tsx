@@ -39,6 +39,6 @@ export function ValueRow({ label, value, amount, strong, tone, testID }: ValueRo
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space[3] },
-  label: { flex: 1, minWidth: '32%' },
+  label: { flex: 1, minWidth: '40%' },
   value: { flexShrink: 1 },
 });
