@@ -19,7 +19,10 @@ export function customerEdit(
   return { type: 'customer.save', data: { id, name: after.name, ...fields } };
 }
 
-export function markDeleted({ id, name }: Customer, deleted: boolean): Intent<'customer.save'> {
+export function markDeleted(
+  { id, name }: Pick<Customer, 'id' | 'name'>,
+  deleted: boolean,
+): Intent<'customer.save'> {
   return { type: 'customer.save', data: { id, name, deleted } };
 }
 

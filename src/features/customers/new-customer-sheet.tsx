@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Customer } from '@/core/records';
 import { Sheet } from '@/src/components/feedback';
 import { BoundInput, useFormValue, useRuledForm } from '@/src/components/forms';
-import { Button, Notice } from '@/src/components/ui';
+import { Notice } from '@/src/components/ui';
 import { useBooks, useNewId } from '@/src/providers';
 
 import { NAME_AND_PHONE } from './customer-rules';
 import type { ContactDetails } from './customer-writes';
-import { TwinNotice, useTwinFinder } from './twin-notice';
+import { SaveCustomerButton, TwinNotice, useTwinFinder } from './twin-notice';
 
 export interface NewCustomerStart extends Partial<ContactDetails> {
   /** Why the details have to be typed. */
@@ -45,13 +45,7 @@ export function NewCustomerSheet({ start, onDone, onClose }: NewCustomerSheetPro
       onClose={onClose}
       dirty={form.dirty}
       error={form.failure}
-      footer={
-        <Button
-          variant={twin ? 'secondary' : 'primary'}
-          label={twin ? t('customers.twin.saveAnyway') : t('customers.save')}
-          onPress={save}
-        />
-      }
+      footer={<SaveCustomerButton twin={twin} onPress={save} />}
     >
       {start.reason ? <Notice message={start.reason} /> : null}
       <BoundInput

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, type Action } from '@/src/components/ui';
+import { Button, Notice, type Action } from '@/src/components/ui';
 import { useBooksState, useBusiness } from '@/src/providers';
 
 import { twinFinder, type Twin, type TwinFinder } from './directory';
@@ -26,6 +26,21 @@ export function TwinNotice({ twin: { customer, by }, action }: TwinNoticeProps):
       title={t(`customers.twin.${by}`, { name: customer.name })}
       message={customer.deleted ? t('customers.twin.deleted') : t('customers.twin.advice')}
       action={action}
+    />
+  );
+}
+
+interface SaveCustomerButtonProps extends Pick<Action, 'onPress'> {
+  twin: Twin | null;
+}
+
+export function SaveCustomerButton({ twin, onPress }: SaveCustomerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant={twin ? 'secondary' : 'primary'}
+      label={twin ? t('customers.twin.saveAnyway') : t('customers.save')}
+      onPress={onPress}
     />
   );
 }

@@ -1,0 +1,1 @@
+export { LedgerScreen as default } from '@/src/features/customers/ledger/ledger-screen';

@@ -1,0 +1,1 @@
+export { RecordPaymentScreen as default } from '@/src/features/payments/record-payment-screen';
