@@ -6,6 +6,7 @@ import { lockout } from '@/core/rights';
 import { LoadingState } from '@/src/components/feedback';
 import { useBooksKeeper, useClock } from '@/src/providers';
 import type { Books } from '@/src/data/books';
+import { ReminderScheduler } from '@/src/features/reminders/reminder-scheduler';
 
 import { BooksFailedScreen } from './books-failed-screen';
 import { FirstLoadScreen } from './first-load-screen';
@@ -14,7 +15,12 @@ import { ScreenStack } from './screen-stack';
 
 /** Whatever is mounted here can count on open books, a business and a member who is let in. */
 function OpenShop(): ReactElement {
-  return <ScreenStack />;
+  return (
+    <>
+      <ScreenStack />
+      <ReminderScheduler />
+    </>
+  );
 }
 
 /** Reads the store itself, since it must also close the shop's screens while another is on top of them. */
