@@ -16,9 +16,10 @@ interface DocumentRowProps {
   entry: DocumentEntry;
   /** For a list that already names the day. Otherwise only today's rows give the time. */
   underItsDay?: boolean;
+  hideAmount?: boolean;
 }
 
-export function DocumentRow({ entry, underItsDay }: DocumentRowProps): ReactElement {
+export function DocumentRow({ entry, underItsDay, hideAmount }: DocumentRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useBooks().today();
@@ -37,7 +38,9 @@ export function DocumentRow({ entry, underItsDay }: DocumentRowProps): ReactElem
       recordId={entry.id}
       title={entry.customerName ?? t('common.walkIn')}
       subtitle={joinDetails([format.leftToRight(entry.number), when])}
-      amount={format.money(kind === 'credit_note' ? negated(total) : total, currency)}
+      amount={
+        hideAmount ? undefined : format.money(kind === 'credit_note' ? negated(total) : total, currency)
+      }
       struck={isRefused || status === 'voided'}
       {...(!isRefused && standing)}
       onPress={() => router.push(documentRoute(entry))}

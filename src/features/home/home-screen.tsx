@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Page } from '@/src/components/layout';
+import { Button, ButtonRow } from '@/src/components/ui';
+import { StoredPicture } from '@/src/features/pictures';
+import { DueReminders } from '@/src/features/reminders/due-reminders';
+import { SyncChip } from '@/src/features/sync';
+import { useBusiness, useClock, useDraft } from '@/src/providers';
+
+import { FirstStepsCard } from './first-steps-card';
+import { partOfDay } from './greeting';
+import { HomeFigures } from './home-figures';
+import { LapseNotice, LowStockRow, RefusedNotice } from './home-notices';
+import { HomeShortcuts } from './home-shortcuts';
+import { RecentDocuments } from './recent-documents';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { name, logoUrl } = useBusiness();
+  const greeting = useClock((now) => partOfDay(new Date(now).getHours()));
+  const { draft: choices, setDraft: choose } = useDraft('home', () => ({
+    hideAmounts: false,
+    hideSteps: false,
+  }));
+
+  return (
+    <Page
+      tab
+      title={name}
+      subtitle={t(`home.greeting.${greeting}`)}
+      leading={<StoredPicture name={name} url={logoUrl} size={44} />}
+      actions={
+        <View style={styles.chip}>
+          <SyncChip />
+        </View>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="hand-coin-outline"
+            label={t('home.recordPayment')}
+            onPress={() => router.push('/pay')}
+          />
+          <Button icon="plus" label={t('home.newSale')} onPress={() => router.push('/sell')} />
+        </ButtonRow>
+      }
+    >
+      <RefusedNotice />
+      {/* No figure shows until it is known whether figures are hidden. */}
+      {choices && (
+        <>
+          <HomeFigures
+            hidden={choices.hideAmounts}
+            onToggle={() => choose({ ...choices, hideAmounts: !choices.hideAmounts })}
+          />
+          <HomeShortcuts />
+          <LapseNotice />
+          <LowStockRow />
+          <DueReminders hideAmounts={choices.hideAmounts} />
+          {!choices.hideSteps && <FirstStepsCard onDismiss={() => choose({ ...choices, hideSteps: true })} />}
+          <RecentDocuments hideAmounts={choices.hideAmounts} />
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '38%' },
+});
