@@ -10,7 +10,7 @@ import { Page, Row } from '@/src/components/layout';
 import { Badge, Button, ButtonRow, Chip, ChipRow } from '@/src/components/ui';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
-import { SyncNotice } from '@/src/features/sync';
+import { SyncBadge, SyncNotice } from '@/src/features/sync';
 import { useMay, useToday } from '@/src/providers';
 
 import { STATUS_MOODS, daysOverdue, isReturnable } from './document-state';
@@ -43,6 +43,7 @@ export function DocumentScreen(): ReactElement {
   return (
     <Page
       title={title}
+      actions={live.isPending && <SyncBadge recordId={id} />}
       footer={
         <ButtonRow>
           {document.due !== NO_MONEY && (
@@ -71,7 +72,7 @@ export function DocumentScreen(): ReactElement {
           )}
         </ChipRow>
       </Row>
-      <SyncNotice recordId={id} />
+      {!live.isPending && <SyncNotice recordId={id} />}
       <PaperPreview paper={paper} />
       <FactLinks fact={document} customer={customer} />
       <ShareSheet paper={paper} visible={isSharing} onClose={() => setSharing(false)} />
@@ -85,12 +86,7 @@ function StatusBadge({ document }: { document: Document }): ReactElement {
   const count = daysOverdue(entryOf(document), useToday());
   const { status } = document;
   if (!isSale(document) && !document.voided) return <Badge tone="brand" label={t('documents.returned')} />;
-  return (
-    <Row wrap gap={1}>
-      <Badge tone={STATUS_MOODS[status]} label={t(`common.status.${status}`)} />
-      {count > 0 && (
-        <Badge tone="bad" icon="clock-alert-outline" label={t('documents.daysOverdue', { count })} />
-      )}
-    </Row>
-  );
+  if (count > 0)
+    return <Badge tone="bad" icon="clock-alert-outline" label={t('documents.daysOverdue', { count })} />;
+  return <Badge tone={STATUS_MOODS[status]} label={t(`common.status.${status}`)} />;
 }

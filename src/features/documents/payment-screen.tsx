@@ -7,7 +7,7 @@ import { Page, goBack } from '@/src/components/layout';
 import { Button, ButtonRow, Notice } from '@/src/components/ui';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
-import { SyncNotice } from '@/src/features/sync';
+import { SyncBadge, SyncNotice } from '@/src/features/sync';
 import { useFormat } from '@/src/i18n';
 
 import { FactLinks } from './fact-links';
@@ -29,6 +29,7 @@ export function PaymentScreen(): ReactElement {
   return (
     <Page
       title={t('ledger.kind.payment')}
+      actions={live.isPending && <SyncBadge recordId={id} />}
       footer={
         <ButtonRow>
           {saved ? <Button variant="secondary" label={t('common.done')} onPress={goBack} /> : null}
@@ -43,7 +44,7 @@ export function PaymentScreen(): ReactElement {
           message={t('documents.received', { amount: format.money(payment.amount) })}
         />
       ) : null}
-      <SyncNotice recordId={id} />
+      {!live.isPending && <SyncNotice recordId={id} />}
       <PaperPreview paper={paper} />
       <FactLinks fact={payment} customer={customer} />
       {mayVoid && !payment.voided && (

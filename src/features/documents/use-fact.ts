@@ -17,6 +17,7 @@ export interface LiveFact extends Omit<HistoryAnswer<unknown>, 'data'> {
   fact: Fact | null;
   paper: Paper | null;
   customer: Customer | undefined;
+  isPending: boolean;
   /** A sale that the server did not take. It is on show, but not in the books. */
   isRefused: boolean;
 }
@@ -36,7 +37,8 @@ export function useFact(id: string, date?: Day): LiveFact {
   const fact = data?.found?.id === id ? data.found : null;
   const ledger = data?.ledger ?? null;
   const customer = useBooksState(({ customers }) => customers.get(fact?.customerId ?? ''));
-  const isRefused = isRefusedSale(useMark(id));
+  const mark = useMark(id);
+  const isRefused = isRefusedSale(mark);
 
   const paper = useMemo(() => {
     if (fact && isDocument(fact)) return documentPaper(stationery, fact, { customer, isRefused });
@@ -50,6 +52,7 @@ export function useFact(id: string, date?: Day): LiveFact {
     fact,
     paper,
     customer,
+    isPending: mark === 'pending',
     isRefused,
   };
 }

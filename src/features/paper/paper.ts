@@ -17,6 +17,8 @@ export interface PaperColumn {
   label: string;
   /** A table has one `name` column, which takes the spare width and wraps. Figures align at the end. */
   kind: 'name' | 'text' | 'figure';
+  /** For the last column, where narrow rows put other figures under it. */
+  narrowLabel?: string;
 }
 
 /** A row where columns do not fit: on a phone, in a message, on a slip. */

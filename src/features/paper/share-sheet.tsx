@@ -11,6 +11,7 @@ import { problemText, useFormat } from '@/src/i18n';
 import { isLong, joinDetails, type Paper } from './paper';
 import { useSendPaper } from './use-send-paper';
 import { PaperView } from './view/paper-view';
+import { useDesignFonts } from './view/use-design-fonts';
 
 interface ShareSheetProps {
   paper: Paper;
@@ -29,6 +30,7 @@ function OpenShareSheet({ paper, onClose }: ShareSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const send = useSendPaper();
+  const isDrawn = useDesignFonts(paper.design);
   const picture = useRef<View>(null);
   const [failure, setFailure] = useState<string | null>(null);
 
@@ -54,7 +56,7 @@ function OpenShareSheet({ paper, onClose }: ShareSheetProps): ReactElement {
           <Shortcut
             icon="image-outline"
             label={t('paper.share.image')}
-            disabled={isLong(paper)}
+            disabled={isLong(paper) || !isDrawn}
             onPress={() => handOver(asPicture)}
           />
           <Shortcut

@@ -36,7 +36,7 @@ function rowsTable({ t, format }: Stationery, rows: readonly LedgerRow[]): Paper
       { label: t('paper.statement.details'), kind: 'name' },
       { label: t('paper.statement.charged'), kind: 'figure' },
       { label: t('paper.statement.credited'), kind: 'figure' },
-      { label: t('common.balance'), kind: 'figure' },
+      { label: t('common.balance'), kind: 'figure', narrowLabel: t('paper.statement.amountAndBalance') },
     ],
     rows: rows.map(rowOf),
   };

@@ -5,7 +5,7 @@ import { FREE_DESIGN } from '@/core/premium';
 import { useToast } from '@/src/components/feedback';
 import { Page } from '@/src/components/layout';
 import { Button, ChipRow, Notice } from '@/src/components/ui';
-import { DESIGN_IDS } from '@/src/features/paper/designs';
+import { DESIGN_IDS, type DesignId } from '@/src/features/paper/designs';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { useStationery } from '@/src/features/paper/use-stationery';
 import { RoleGate, usePremiumGuard } from '@/src/features/premium';
@@ -32,7 +32,8 @@ function DesignChooser(): ReactElement {
   const products = useBooksState((state) => state.products);
   const { save } = useSave();
   const { active, guard, prompt } = usePremiumGuard('designs');
-  const [designId, setDesignId] = useState(stationery.design);
+  const [picked, setPicked] = useState<DesignId>();
+  const designId = picked ?? stationery.design;
   const { business } = stationery;
   const design = t(`documents.designs.name.${designId}`);
   const isInUse = designId === stationery.design;
@@ -74,7 +75,7 @@ function DesignChooser(): ReactElement {
             paper={paper}
             selected={paper === shown}
             locked={!active && paper.design !== FREE_DESIGN}
-            onPress={() => setDesignId(paper.design)}
+            onPress={() => setPicked(paper.design)}
           />
         ))}
       </ChipRow>

@@ -3,9 +3,12 @@ import { stampInks } from '@/src/theme/paper';
 import { DESIGNS, type DesignId } from '../designs';
 import { joinDetails, type Paper } from '../paper';
 
+const MARGIN_TEXT = 'font: 8pt var(--body); font-variant-ligatures: none; color: var(--quiet)';
+
+/** No tabular figures or contextual forms: a PDF's reader could neither search for those glyphs nor copy them. */
 const SHARED = `
-@page { @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; font: 8pt var(--body); color: var(--quiet) } }
-* { box-sizing: border-box; margin: 0; padding: 0 }
+@page { @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; ${MARGIN_TEXT} } }
+* { box-sizing: border-box; margin: 0; padding: 0; font-variant-ligatures: none !important }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; --tracking: .09em }
 html:lang(ar), html:lang(hi) { --tracking: 0 }
 body { font: 9.5pt/1.45 var(--body); font-synthesis: none; color: var(--text); overflow-wrap: anywhere }
@@ -33,7 +36,6 @@ header { justify-content: space-between; gap: 24pt }
 .facts { min-width: 160pt }
 dl div { justify-content: space-between; align-items: baseline; gap: 14pt }
 dd, .figure { text-align: end; white-space: nowrap }
-.figure, .totals dd { font-variant-numeric: tabular-nums }
 .headline { display: none; white-space: nowrap }
 .headline b { font-size: 20pt; line-height: 1.2 }
 
@@ -143,7 +145,7 @@ function cssString(text: string): string {
 function runningHead({ shop, title, number }: Paper): string {
   const content = cssString(joinDetails([shop.name, title, number]) ?? '');
   return `
-@page { @top-center { content: ${content}; font: 8pt var(--body); color: var(--quiet) } }
+@page { @top-center { content: ${content}; ${MARGIN_TEXT} } }
 @page :first { @top-center { content: none } }`;
 }
 

@@ -1,16 +1,15 @@
-import { useFonts } from 'expo-font';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ThemeScope } from '@/src/components/layout';
 import { stampInks } from '@/src/theme/paper';
 
-import { FONT_FILES, FONT_NAMES } from '../font-files';
 import { isLong, type Paper, type PaperFigure } from '../paper';
 import { Ink, InkLines } from './ink';
 import { Masthead } from './masthead';
 import { LookContext, PAPER_MARGIN, lookOf } from './paper-styles';
 import { TableView } from './table-view';
+import { useDesignFonts } from './use-design-fonts';
 
 interface PaperViewProps {
   paper: Paper;
@@ -22,21 +21,20 @@ const ROWS_OF_A_LONG_TABLE = 10;
 export function PaperView({ paper }: PaperViewProps): ReactElement {
   return (
     <LookContext value={lookOf(paper.design)}>
-      {/* `useFonts` reads its files once, so another design needs another instance. */}
+      {/* Fonts are asked for once, so another design needs another instance. */}
       <Leaf key={paper.design} paper={paper} />
     </LookContext>
   );
 }
 
 function Leaf({ paper }: PaperViewProps): ReactElement {
-  const { parts, inks, body, display } = use(LookContext);
-  const names = [body, display].flatMap((typeface) => Object.values(FONT_NAMES[typeface]));
-  const [hasFonts, fontFailure] = useFonts(Object.fromEntries(names.map((name) => [name, FONT_FILES[name]])));
+  const { parts, inks } = use(LookContext);
+  const isReady = useDesignFonts(paper.design);
   const { language, totals, stamp, footer } = paper;
   const ground = { backgroundColor: inks.ground };
   const mostRows = isLong(paper) ? ROWS_OF_A_LONG_TABLE : Infinity;
 
-  if (!hasFonts && !fontFailure) return <View style={[styles.blank, ground]} />;
+  if (!isReady) return <View style={[styles.blank, ground]} />;
   return (
     <ThemeScope scheme="light" language={language} style={[styles.leaf, ground]}>
       <Masthead paper={paper} />
@@ -196,7 +194,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderWidth: 5,
     borderRadius: 14,
-    opacity: 0.4,
+    opacity: 0.65,
     transform: [{ rotate: '-22deg' }],
   },
 });

@@ -30,7 +30,7 @@ export function TableView({ table, mostRows, language }: TableViewProps): ReactE
       <View style={parts.tableHead}>
         {ends.map((column, index) => (
           <Ink key={index} variant="caption" style={[parts.label, parts.columnLabel]}>
-            {column?.label ?? ''}
+            {column?.narrowLabel ?? column?.label ?? ''}
           </Ink>
         ))}
       </View>
