@@ -19,11 +19,21 @@ interface StepperProps {
   max?: Decimal;
   /** For typing a quantity that steps would be slow to reach. */
   onPressValue?: () => void;
+  /** As wide as its room. */
+  fill?: boolean;
 }
 
 const ONE = thousandths('1');
 
-export function Stepper({ name, value, onChange, min = '0', max, onPressValue }: StepperProps): ReactElement {
+export function Stepper({
+  name,
+  value,
+  onChange,
+  min = '0',
+  max,
+  onPressValue,
+  fill,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const shown = useFormat().quantity(value);
@@ -34,7 +44,7 @@ export function Stepper({ name, value, onChange, min = '0', max, onPressValue }:
 
   return (
     <View style={styles.hug}>
-      <View style={styles.track}>
+      <View style={[styles.track, fill && styles.filling]}>
         <IconButton
           icon="minus"
           tone="brand"
@@ -70,6 +80,7 @@ export function Stepper({ name, value, onChange, min = '0', max, onPressValue }:
 const useStyles = themedStyles(({ colors }) => ({
   hug: { flexDirection: 'row', maxWidth: '100%' },
   track: { flexShrink: 1, flexDirection: 'row', borderRadius: corner.pill, backgroundColor: colors.field },
+  filling: { flexGrow: 1, justifyContent: 'space-between' },
   value: { flexShrink: 1, minWidth: space[5], justifyContent: 'center' },
   target: { minWidth: size.target },
 }));

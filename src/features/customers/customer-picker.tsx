@@ -14,6 +14,8 @@ import { byRecency } from './recent-customers';
 interface CustomerPickerProps {
   /** May be left out by a caller that mounts the picker only while it is open. */
   visible?: boolean;
+  /** For a choice that does more than choose. */
+  title?: string;
   selectedId?: string | null;
   /** Called after `onClose`. A new customer is already saved. */
   onPick: (customer: Customer) => void;
@@ -26,7 +28,7 @@ export function CustomerPicker({ visible = true, ...picker }: CustomerPickerProp
   return visible ? <OpenPicker {...picker} /> : null;
 }
 
-function OpenPicker({ selectedId, onPick, onClear, onClose }: CustomerPickerProps): ReactElement {
+function OpenPicker({ title, selectedId, onPick, onClear, onClose }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const rowOf = useCustomerRow();
   const table = useBooksState((state) => state.customers);
@@ -56,7 +58,7 @@ function OpenPicker({ selectedId, onPick, onClear, onClose }: CustomerPickerProp
 
   return (
     <PickerSheet
-      title={t('customers.picker.title')}
+      title={title ?? t('customers.picker.title')}
       items={customers}
       keyOf={({ id }) => id}
       rowOf={rowOf}
