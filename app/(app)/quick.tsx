@@ -1,0 +1,1 @@
+export { QuickScreen as default } from '@/src/features/selling/quick/quick-screen';

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, RowGroup } from '@/src/components/ui';
+
+import type { Cart, CartLine, ChangeCart } from '../cart/cart';
+import { EditLineSheet } from './edit-line-sheet';
+import { LineRow } from './line-row';
+
+interface CartLinesProps {
+  cart: Cart;
+  change: ChangeCart;
+}
+
+const FIRST_LINES = 3;
+const MORE_LINES = 50;
+
+/** A long sale shows its latest lines and folds the rest, so that the payment stays within reach. */
+export function CartLines({ cart, change }: CartLinesProps): ReactElement {
+  const { t } = useTranslation();
+  const [room, setRoom] = useState(FIRST_LINES);
+  const [edited, setEdited] = useState<CartLine | null>(null);
+  const folded = cart.lines.length > room + 1 ? cart.lines.length - room : 0;
+
+  return (
+    <>
+      <RowGroup>
+        {folded > 0 && (
+          <Button
+            variant="quiet"
+            icon="unfold-more-horizontal"
+            label={t('selling.line.more', { count: Math.min(folded, MORE_LINES) })}
+            onPress={() => setRoom(room + MORE_LINES)}
+          />
+        )}
+        {cart.lines.slice(folded).map((line) => (
+          <LineRow key={line.key} line={line} cart={cart} onPress={() => setEdited(line)} />
+        ))}
+      </RowGroup>
+      {edited && <EditLineSheet line={edited} cart={cart} change={change} onClose={() => setEdited(null)} />}
+    </>
+  );
+}

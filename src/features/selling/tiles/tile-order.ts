@@ -1,0 +1,74 @@
+import { isSale } from '@/core/collections';
+import { compareText, type Day } from '@/core/dates';
+import type { Document, Product } from '@/core/records';
+import type { Books } from '@/src/data/books';
+import type { Table } from '@/src/data/state';
+import { foldText } from '@/src/hooks/search';
+
+interface Ranking {
+  productIds: string[];
+  /** Set once there are enough sales to go by. The order then holds all day, so that thumbs can learn it. */
+  settledOn: Day | null;
+}
+
+const RANKING = 'best-sellers';
+const DOCUMENTS_READ = 200;
+const MOST_BEST_SELLERS = 24;
+
+/** By the number of sales that a product was on, which is how often its tile is looked for. */
+export function rankProducts(documents: readonly Document[]): string[] {
+  const counts = new Map<string, number>();
+  for (const { lines } of documents.filter((document) => isSale(document) && !document.voided)) {
+    for (const id of new Set(lines.flatMap(({ productId }) => productId ?? []))) {
+      counts.set(id, (counts.get(id) ?? 0) + 1);
+    }
+  }
+  return [...counts]
+    .sort(([id, count], [otherId, otherCount]) => otherCount - count || compareText(id, otherId))
+    .slice(0, MOST_BEST_SELLERS)
+    .map(([id]) => id);
+}
+
+async function rankAfresh({ history, drafts, today }: Books): Promise<string[]> {
+  const { items, more } = await history.latest('documents', { limit: DOCUMENTS_READ });
+  const ranking: Ranking = { productIds: rankProducts(items), settledOn: more ? today() : null };
+  if (items.length > 0) await drafts.write(RANKING, ranking);
+  return ranking.productIds;
+}
+
+/** Answers with the stored ranking, and works out the next opening's meanwhile. Only the first ever waits. */
+export async function bestSellers(books: Books): Promise<string[]> {
+  const stored = await books.drafts.read<Ranking>(RANKING);
+  if (!stored) return rankAfresh(books);
+  if (stored.settledOn !== books.today()) rankAfresh(books).catch(() => undefined);
+  return stored.productIds;
+}
+
+let lastSorted: readonly Product[] = [];
+
+/** Each sale of a tracked item makes a new table, so the last sort is kept until a name changes. */
+function byName(products: Table<Product>): readonly Product[] {
+  const all = products.all();
+  if (
+    all.length !== lastSorted.length ||
+    lastSorted.some(({ id, name }) => products.get(id)?.name !== name)
+  ) {
+    lastSorted = all
+      .map((product) => ({ product, key: foldText(product.name) }))
+      .sort((first, second) => compareText(first.key, second.key))
+      .map(({ product }) => product);
+  }
+  return lastSorted;
+}
+
+/** The ids of what is on sale: the best sellers, then the rest by name. */
+export function tileOrder(products: Table<Product>, bestSellerIds: readonly string[]): Set<string> {
+  const ids = bestSellerIds.concat(byName(products).map(({ id }) => id));
+  return new Set(ids.filter((id) => products.get(id)?.deleted === false));
+}
+
+/** Today's records in an order fixed earlier. New products go last and deleted ones stay, so no tile moves. */
+export function inTileOrder(products: Table<Product>, order: ReadonlySet<string>): Product[] {
+  const newcomers = products.all().filter(({ id, deleted }) => !deleted && !order.has(id));
+  return [...order].flatMap((id) => products.get(id) ?? []).concat(newcomers);
+}

@@ -1,0 +1,188 @@
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { barcodeKey } from '@/core/catalog';
+import type { Decimal } from '@/core/decimal';
+import type { Product } from '@/core/records';
+import { BlankState } from '@/src/components/feedback';
+import { SearchBox } from '@/src/components/forms';
+import { Column, ItemList, Row } from '@/src/components/layout';
+import { Button, IconButton } from '@/src/components/ui';
+import { useSearch } from '@/src/hooks';
+import { useFormat } from '@/src/i18n';
+import { useBooksState, useLatest } from '@/src/providers';
+import { useServices } from '@/src/services';
+import { size, space } from '@/src/theme';
+
+import type { Bill } from '../cart/bill';
+import {
+  addProduct,
+  converted,
+  entryOfLine,
+  lineOfProduct,
+  setQuantity,
+  type Cart,
+  type CartLine,
+  type ChangeCart,
+} from '../cart/cart';
+import { EditLineSheet } from '../lines/edit-line-sheet';
+import { NewLineSheet, type NewLine } from '../lines/new-line-sheet';
+import { isBarcodeLike, productsWithCode } from './barcodes';
+import { CategoryChips } from './category-chips';
+import { ProductTile } from './product-tile';
+import { SaleScanner } from './sale-scanner';
+import { inTileOrder } from './tile-order';
+
+interface TilePaneProps {
+  cart: Cart;
+  bill: Bill;
+  change: ChangeCart;
+  order: ReadonlySet<string>;
+}
+
+const searchText = ({ name, barcode }: Product): string => `${name} ${barcodeKey(barcode ?? '')}`;
+const keyOf = ({ id }: Product): string => id;
+
+/** Every way of adding a line: tiles, search, the scanner and the keyboard. */
+export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { phone } = useServices();
+  const table = useBooksState(({ products }) => products);
+  const [typed, setTyped] = useState('');
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const [isScanning, setScanning] = useState(false);
+  const [newLine, setNewLine] = useState<NewLine | null>(null);
+  const [edited, setEdited] = useState<CartLine | null>(null);
+
+  const query = typed.trim();
+  // A search looks through every category.
+  const filter = query ? null : categoryId;
+  const products = useMemo(() => inTileOrder(table, order), [table, order]);
+  const shown = useMemo(
+    () => (filter ? products.filter((product) => product.categoryId === filter) : products),
+    [products, filter],
+  );
+  const { matches } = useSearch(shown, query, searchText);
+
+  const add = useLatest((product: Product) => {
+    phone.haptic('tick');
+    change((now) => addProduct(now, product));
+  });
+  const step = useLatest((line: CartLine, qty: Decimal) => change((now) => setQuantity(now, line.key, qty)));
+  const renderTile = useCallback(
+    (product: Product) => {
+      const line = lineOfProduct(cart, product.id);
+      const price = line ? entryOfLine(line, cart.foreign).unitPrice : converted(product.price, cart.foreign);
+      const handlers = { onAdd: add, onQuantity: step, onEdit: setEdited };
+      return (
+        <ProductTile product={product} line={line} price={format.money(price, bill.currency)} {...handlers} />
+      );
+    },
+    [cart, bill.currency, format, add, step],
+  );
+
+  const typeItem = (): void => setNewLine(isBarcodeLike(query) ? { barcode: query } : { name: query });
+
+  /** A handheld scanner types its code here, and then Enter. */
+  function addByCode(code: string): void {
+    const [product, another] = productsWithCode(products, code);
+    if (!product || another) return;
+    add(product);
+    setTyped('');
+  }
+
+  const empty = query ? (
+    <BlankState
+      icon="magnify"
+      title={t('common.noMatches.title')}
+      action={{ label: t('selling.empty.addNamed', { name: query }), icon: 'plus', onPress: typeItem }}
+    />
+  ) : (
+    <BlankState
+      icon="basket-outline"
+      title={t('selling.empty.title')}
+      message={t('selling.empty.message')}
+      action={{ label: t('selling.line.add'), icon: 'pencil-plus-outline', onPress: typeItem }}
+    >
+      {cart.lines.length === 0 && (
+        <Button
+          variant="quiet"
+          icon="dialpad"
+          label={t('selling.quick.title')}
+          onPress={() => router.replace(cart.customerId ? `/quick?customerId=${cart.customerId}` : '/quick')}
+        />
+      )}
+    </BlankState>
+  );
+
+  return (
+    <View style={styles.fill}>
+      <Column gap={1} style={styles.tools}>
+        <Row gap={2}>
+          <View style={styles.fill}>
+            <SearchBox
+              label={t('selling.search')}
+              value={typed}
+              onChange={setTyped}
+              onSubmitEditing={addByCode}
+              action={
+                <IconButton
+                  icon="barcode-scan"
+                  tone="brand"
+                  label={t('scanner.scan')}
+                  onPress={() => setScanning(true)}
+                />
+              }
+            />
+          </View>
+          {products.length > 0 && (
+            <IconButton
+              variant="tinted"
+              icon="pencil-plus-outline"
+              label={t('selling.line.add')}
+              onPress={typeItem}
+            />
+          )}
+        </Row>
+        {query === '' && <CategoryChips value={categoryId} onChange={setCategoryId} />}
+      </Column>
+      <View style={styles.fill}>
+        <ItemList
+          items={matches}
+          columns={2}
+          keyOf={keyOf}
+          renderItem={renderTile}
+          resetKey={`${filter} ${query}`}
+          empty={empty}
+        />
+      </View>
+      {isScanning && (
+        <SaleScanner
+          cart={cart}
+          bill={bill}
+          change={change}
+          products={products}
+          onClose={() => setScanning(false)}
+        />
+      )}
+      {newLine && (
+        <NewLineSheet
+          start={newLine}
+          cart={cart}
+          change={change}
+          onAdded={() => setTyped('')}
+          onClose={() => setNewLine(null)}
+        />
+      )}
+      {edited && <EditLineSheet line={edited} cart={cart} change={change} onClose={() => setEdited(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tools: { paddingHorizontal: size.margin, paddingBottom: space[2] },
+});

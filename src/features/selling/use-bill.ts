@@ -1,0 +1,14 @@
+import type { Customer } from '@/core/records';
+import { useFormat } from '@/src/i18n';
+import { useBooksState, useBusiness, useToday } from '@/src/providers';
+
+import { billOf, type Bill } from './cart/bill';
+import type { Cart } from './cart/cart';
+
+export function useBill(cart: Cart): Bill {
+  return billOf(cart, useBusiness(), useToday(), useFormat().decimalMark);
+}
+
+export function useBuyer({ customerId }: Pick<Cart, 'customerId'>): Customer | undefined {
+  return useBooksState(({ customers }) => customers.get(customerId ?? ''));
+}
