@@ -10,6 +10,7 @@ import { Page, Row } from '@/src/components/layout';
 import { Badge, Button, ButtonRow, Chip, ChipRow } from '@/src/components/ui';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
+import { SavedSheet } from '@/src/features/selling/saved-sheet';
 import { SyncBadge, SyncNotice } from '@/src/features/sync';
 import { useMay, useToday } from '@/src/providers';
 
@@ -77,6 +78,7 @@ export function DocumentScreen(): ReactElement {
       <FactLinks fact={document} customer={customer} />
       <ShareSheet paper={paper} visible={isSharing} onClose={() => setSharing(false)} />
       {voidSheet}
+      <SavedSheet document={document} paper={paper} />
     </Page>
   );
 }
