@@ -33,7 +33,7 @@ async function openShop() {
 
   const sale = (price = '10', more = {}) => ({
     type: 'sale.create',
-    data: saleData([line('1', price)], { customerId, ...more }),
+    data: saleData([line('1', price)], { id: phone.books.newId(), customerId, ...more }),
   });
   return {
     ...{ ...phone, server, clock, phoneOf, sale, customerId },

@@ -9,6 +9,7 @@ import type { FileStorage, KeyValueStorage } from '@/src/services/storage';
 import { Drafts } from './drafts';
 import { History } from './history';
 import { Pictures } from './pictures';
+import { risingIds } from './rising-ids';
 import { Saving, type Intent, type SaveOptions, type Sources } from './saving';
 import type { BooksState } from './state';
 import { StoredBooks, scopeOf, type BooksOwner } from './storage/stored-books';
@@ -81,7 +82,7 @@ export async function openBooks(settings: BooksSettings): Promise<Books> {
     history: new History(view),
     drafts,
     pictures,
-    newId,
+    newId: risingIds(newId, now),
     now,
     today: () => dayIn(view.store.getState().business?.timeZone ?? 'UTC', now()),
     save: (intents, options = {}) => saving.save(intents, options),

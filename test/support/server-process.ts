@@ -28,7 +28,7 @@ export function runCommand(program: string, args: string[], settings: Environmen
 }
 
 /** The address from a server's first log line. */
-function listeningUrl(command: Command): Promise<string> {
+export function listeningUrl(command: Command): Promise<string> {
   return new Promise((resolve, reject) => {
     command.process.stdout?.on('data', function look() {
       const url = /"url":"(.+?)"/.exec(command.output())?.[1];
