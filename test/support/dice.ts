@@ -12,7 +12,7 @@ export function dice(seed: number) {
     between(0, 16 ** digits - 1)
       .toString(16)
       .padStart(digits, '0');
-  const pick = <T>(items: readonly T[]): T => items[between(0, items.length - 1)];
+  const pick = <T>(items: readonly T[]): T => items[between(0, items.length - 1)] as T;
 
   return {
     between,

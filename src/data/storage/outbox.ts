@@ -45,7 +45,7 @@ export class Outbox {
   tempCount = 0;
   private readonly byRecord = new Map<string, Queued[]>();
   private readonly notes = new Map<number, Notes>();
-  private acceptedCount = 0;
+  private unanswered = new Set<Queued>();
   private nextSlot = 0;
 
   private constructor(private readonly storage: ScopedStorage) {}
@@ -67,13 +67,13 @@ export class Outbox {
       outbox.nextSlot += found.length;
       isFull = found.length === count;
     }
-    outbox.advance(outbox.pending(), 'sent');
+    outbox.askAgain(outbox.pending());
     return { outbox, slots };
   }
 
   /** How many writes the server has yet to answer. */
   get waiting(): number {
-    return this.queue.size - this.refused.length - this.acceptedCount;
+    return this.unanswered.size;
   }
 
   /** The writes that count on screen. */
@@ -95,9 +95,29 @@ export class Outbox {
     this.enter(this.nextSlot++, slot, {});
   }
 
-  advance(items: readonly Queued[], stage: Queued['stage']): void {
-    for (const item of items) item.stage = stage;
-    this.recount();
+  /** The oldest waiting writes, which count as sent from here on. */
+  nextToSend(most: number): Queued[] {
+    const items: Queued[] = [];
+    for (const item of this.unanswered) {
+      item.stage = 'sent';
+      if (items.push(item) === most) break;
+    }
+    return items;
+  }
+
+  accept(items: readonly Queued[]): void {
+    for (const item of items) {
+      item.stage = 'accepted';
+      this.unanswered.delete(item);
+    }
+  }
+
+  /** Forgets that the server accepted these. */
+  askAgain(items: readonly Queued[]): void {
+    for (const item of items) item.stage = 'sent';
+    const refused = [...this.queue.values()].filter(({ refusal }) => refusal);
+    if (refused.length > 0 || this.refused.length > 0) this.refused = refused;
+    this.unanswered = new Set(this.pending().filter(({ stage }) => stage !== 'accepted'));
   }
 
   /** Stores refusals by write id; null takes one back, so that the write is sent again. */
@@ -105,7 +125,7 @@ export class Outbox {
     const items = [...refusals.keys()].flatMap((id) => this.queue.get(id) ?? []);
     await this.note(items, ({ write }) => refusals.get(write.id) ?? undefined);
     for (const item of items) item.refusal = refusals.get(item.write.id) ?? null;
-    this.advance(items, 'sent');
+    this.askAgain(items);
   }
 
   async discard(items: readonly Queued[]): Promise<void> {
@@ -168,6 +188,7 @@ export class Outbox {
         continue;
       }
       this.queue.set(write.id, item);
+      this.unanswered.add(item);
       this.byRecord.set(write.data.id, [...this.writesOf(write.data.id), item]);
     }
   }
@@ -191,14 +212,8 @@ export class Outbox {
       if (others.length > 0) this.byRecord.set(item.write.data.id, others);
       else this.byRecord.delete(item.write.data.id);
       this.queue.delete(item.write.id);
+      this.unanswered.delete(item);
+      if (item.refusal) this.refused = this.refused.filter((other) => other !== item);
     }
-    this.recount();
-  }
-
-  private recount(): void {
-    const items = [...this.queue.values()];
-    const refused = items.filter(({ refusal }) => refusal);
-    if (refused.length > 0 || this.refused.length > 0) this.refused = refused;
-    this.acceptedCount = items.filter(({ stage }) => stage === 'accepted').length;
   }
 }

@@ -26,16 +26,14 @@ export class SyncCalls {
   /** Sends as many of `writes` as fit one batch. With `pull`, the last batch's reply brings the next page. */
   async push(writes: readonly Write[], cursor: string | null, pull: boolean): Promise<PushReply> {
     const { call, now, businessId, deviceId } = this.caller;
-    const texts: string[] = [];
-    let length = 0;
-    for (const write of writes.slice(0, this.batchSize)) {
-      const text = JSON.stringify(write);
-      length += text.length;
-      if (length > BATCH_LENGTH && texts.length > 0) break;
-      texts.push(text);
+    let count = Math.min(writes.length, this.batchSize);
+    let batch = JSON.stringify(writes.slice(0, count));
+    while (batch.length > BATCH_LENGTH && count > 1) {
+      count = Math.max(1, Math.floor((0.9 * count * BATCH_LENGTH) / batch.length));
+      batch = JSON.stringify(writes.slice(0, count));
     }
 
-    const envelope = { businessId, deviceId, cursor, pull: pull && texts.length === writes.length };
+    const envelope = { businessId, deviceId, cursor, pull: pull && count === writes.length };
     try {
       const reply = await call<PushReply>({
         method: 'POST',
@@ -44,9 +42,9 @@ export class SyncCalls {
         headers: { 'Content-Type': 'application/json' },
         // Built for each try: a stale `sentAt` would look like a slow clock, and shift every write's time.
         transformRequest: () =>
-          `{"sentAt":"${instantAt(now())}","writes":[${texts.join()}],${JSON.stringify(envelope).slice(1)}`,
+          `{"sentAt":"${instantAt(now())}","writes":${batch},${JSON.stringify(envelope).slice(1)}`,
       });
-      if (reply?.results?.length !== texts.length) refuse('unreachable');
+      if (reply?.results?.length !== count) refuse('unreachable');
       this.batchSize = Math.min(LIMITS.writesPerPush, this.batchSize * 4);
       return reply;
     } catch (error) {

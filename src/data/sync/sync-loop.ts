@@ -4,6 +4,7 @@
  */
 import { countChanges } from '@/core/collections';
 import { Refusal, problem, refuse, type ErrorCode, type Problem } from '@/core/errors';
+import { LIMITS } from '@/core/limits';
 import { CLOCK_TOLERANCE_MS, type PullPage, type WriteResult } from '@/core/protocol';
 
 import type { Pictures } from '../pictures';
@@ -80,7 +81,7 @@ export class SyncLoop {
     const { stored, calls } = this.parts;
     if (this.mustResend) await this.resendKept();
 
-    const waiting = stored.outbox.pending().filter(({ stage }) => stage !== 'accepted');
+    const waiting = stored.outbox.nextToSend(LIMITS.writesPerPush);
     const pushed = waiting.length > 0 ? await this.push(waiting) : undefined;
     if (waiting.length > 0 && !pushed) return true;
 
@@ -92,12 +93,12 @@ export class SyncLoop {
 
   private async push(waiting: readonly Queued[]): Promise<PullPage | undefined> {
     const { stored, view, calls } = this.parts;
-    stored.outbox.advance(waiting, 'sent');
+    const isAll = waiting.length === stored.outbox.waiting;
     try {
       const writes = waiting.map(({ write }) => write);
-      const { results, page } = await this.unlessStopped(calls.push(writes, this.intake.cursor, true));
+      const { results, page } = await this.unlessStopped(calls.push(writes, this.intake.cursor, isAll));
       const accepted = waiting.slice(0, results.length).filter((_, index) => results[index]?.ok);
-      stored.outbox.advance(accepted, 'accepted');
+      stored.outbox.accept(accepted);
       await this.setRefusals(refusalsIn(results));
       view.report({ trouble: null });
       return page;
@@ -128,7 +129,7 @@ export class SyncLoop {
       await this.setRefusals(refusals);
       this.resent.push(...batch.flatMap(({ id }) => (refusals.has(id) ? [] : id)));
     }
-    outbox.advance(outbox.pending(), 'sent');
+    outbox.askAgain(outbox.pending());
     this.intake = new Intake(null);
     this.mustResend = false;
   }
@@ -137,7 +138,7 @@ export class SyncLoop {
     const { stored, view, businessId, now } = this.parts;
     const { intake } = this;
     intake.add(page);
-    const inDoubt = stored.outbox.pending().some(({ stage }) => stage !== 'unsent');
+    const inDoubt = !page.current && stored.outbox.pending().some(({ stage }) => stage !== 'unsent');
     if (!intake.isReady(page, inDoubt)) {
       return view.report({
         trouble: null,
@@ -192,7 +193,7 @@ export class SyncLoop {
     const { outbox } = this.parts.stored;
     const missing = outbox.pending().filter(({ stage }) => stage === 'accepted');
     if (missing.length === 0) return;
-    outbox.advance(missing, 'sent');
+    outbox.askAgain(missing);
     // The second time, the cursor itself is in doubt. That waits for the next round, so it cannot loop.
     this.mustResend = missing.some((item) => this.missedOnce.has(item));
     for (const item of missing) this.missedOnce.add(item);
