@@ -19,6 +19,7 @@ function inboxPage(mails: readonly CaughtMail[]): string {
     html`<!doctype html>
       <html lang="en">
         <meta name="viewport" content="width=device-width" />
+        <link rel="icon" href="data:," />
         <title>Caught mail</title>
         <style>
           body {

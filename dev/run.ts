@@ -82,7 +82,8 @@ async function runMetro({ lanHost, apiPort, metroPort }: Addresses, stop: AbortS
     stdio: 'inherit',
     env: { EXPO_PUBLIC_SERVER_URL: `http://${lanHost}:${apiPort}`, REACT_NATIVE_PACKAGER_HOSTNAME: lanHost },
   });
-  stop.addEventListener('abort', () => metro.kill());
+  // The terminal may have signalled Metro too, and a different signal would cut its shutdown short.
+  stop.addEventListener('abort', () => metro.kill(stop.reason));
   const [code] = await once(metro, 'exit');
   if (code && !stop.aborted) throw new SetupError('Metro stopped with an error, which is shown above.');
 }
@@ -125,7 +126,7 @@ async function run(closers: (() => Promise<void>)[], stop: AbortSignal): Promise
 
 async function main(): Promise<void> {
   const stopping = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort(signal));
   const closers: (() => Promise<void>)[] = [];
   try {
     await run(closers, stopping.signal);
