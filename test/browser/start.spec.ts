@@ -117,3 +117,28 @@ test('an unknown link leads back to the start', async ({ openShop, openPhone }) 
   await phone.tap('Back to the start');
   await expect(phone.tab('Home')).toBeVisible();
 });
+
+test('a long list on a covered screen draws no more rows, and keeps its place', async ({
+  openShop,
+  openPhone,
+}) => {
+  const shop = await openShop();
+  await shop.owner.save(
+    ...Array.from({ length: 400 }, (_, at) => write('customer.save', { name: `Person ${100 + at}` })),
+  );
+  const phone = await openPhone(shop.owner, { route: '/customers' });
+  const drawn = phone.page.getByText(/^Person \d+$/);
+  await expect(phone.text('Person 100')).toBeVisible();
+
+  await phone.tap(phone.tab('Sales'));
+  await expect(phone.text('Person 100')).toBeHidden();
+  await phone.tap(phone.tab('Customers'));
+  expect(await drawn.count()).toBeLessThan(60);
+
+  await phone.text('Person 100').hover();
+  await phone.page.mouse.wheel(0, 1_200);
+  await phone.tap(/^Person 118/);
+  await phone.tap('Back');
+  await expect(phone.button(/^Person 118/)).toBeInViewport();
+  expect(await drawn.count()).toBeLessThan(60);
+});

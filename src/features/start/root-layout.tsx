@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useAccount } from '@/src/providers';
 import { useTheme } from '@/src/theme';
 
-import { NO_HEADER } from './screen-stack';
+import { SCENES } from './screen-stack';
 
 /** Exactly one group is open at a time, and the router moves into it when the session changes. */
 export function RootLayout(): ReactElement | null {
@@ -26,7 +26,7 @@ export function RootLayout(): ReactElement | null {
   return (
     <ThemeProvider value={theme}>
       <LocaleProvider direction={direction}>
-        <Stack screenOptions={NO_HEADER}>
+        <Stack {...SCENES}>
           <Stack.Protected guard={hasShop}>
             <Stack.Screen name="(app)" />
           </Stack.Protected>

@@ -27,7 +27,10 @@ function findOverflow(): string[] {
   const sticksOut = (node: Element): boolean => {
     const { left, right } = node.getBoundingClientRect();
     return (
-      (left < -1 || right > width + 1) && !node.closest('[aria-hidden=true]') && !scrolls(node.parentElement)
+      (left < -1 || right > width + 1) &&
+      node.checkVisibility({ visibilityProperty: true }) &&
+      !node.closest('[aria-hidden=true]') &&
+      !scrolls(node.parentElement)
     );
   };
   const hasText = (node: Element) => [...node.childNodes].some((child) => child instanceof Text);
