@@ -43,10 +43,10 @@ export interface Books extends Sources {
   preview(intents: readonly Intent[]): Promise<Changes>;
   /** The writes that the server has yet to take, oldest first. */
   waitingWrites(): Write[];
-  /** Puts a refused write back in the queue. Saving the same record again replaces a refused write too. */
-  retry(writeId: string): Promise<void>;
-  /** Drops a refused write for good. */
-  discard(writeId: string): Promise<void>;
+  /** Puts refused writes back in the queue. Saving the same record again replaces a refused write too. */
+  retry(writeIds: string | readonly string[]): Promise<void>;
+  /** Drops refused writes for good. */
+  discard(writeIds: string | readonly string[]): Promise<void>;
   /** Never throws: how it went is in the store's `sync`. */
   sync(): Promise<void>;
   /** Once this resolves nothing more is stored, and the same books may be opened again. */
@@ -69,11 +69,12 @@ export async function openBooks(settings: BooksSettings): Promise<Books> {
   await view.rebuild();
 
   const ifRefused = (
-    writeId: string,
+    writeIds: string | readonly string[],
     change: (items: typeof outbox.refused) => Promise<void>,
   ): Promise<void> =>
     inTurn(async () => {
-      await change(outbox.refused.filter(({ write }) => write.id === writeId));
+      const ids = new Set([writeIds].flat());
+      await change(outbox.refused.filter(({ write }) => ids.has(write.id)));
       await view.rebuild();
     });
 
@@ -88,8 +89,9 @@ export async function openBooks(settings: BooksSettings): Promise<Books> {
     save: (intents, options = {}) => saving.save(intents, options),
     preview: (intents) => saving.preview(intents),
     waitingWrites: () => outbox.pending().flatMap(({ write, stage }) => (stage === 'accepted' ? [] : write)),
-    retry: (id) => ifRefused(id, (items) => outbox.setRefusals(new Map(items.map(() => [id, null])))),
-    discard: (id) => ifRefused(id, (items) => outbox.discard(items)),
+    retry: (ids) =>
+      ifRefused(ids, (items) => outbox.setRefusals(new Map(items.map(({ write }) => [write.id, null])))),
+    discard: (ids) => ifRefused(ids, (items) => outbox.discard(items)),
     sync: () => loop.run(),
     close: async () => {
       loop.stop();
