@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Page } from '@/src/components/layout';
-
-export default function Screen(): ReactElement {
-  const { t } = useTranslation();
-  return <Page onBack={null} title={t('common.appName')} />;
-}
+export { SetupScreen as default } from '@/src/features/settings/setup-screen';

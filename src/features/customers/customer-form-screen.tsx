@@ -19,6 +19,7 @@ import {
 import { Page } from '@/src/components/layout';
 import { Fold, PillTabs } from '@/src/components/ui';
 import type { Intent } from '@/src/data/saving';
+import { useCorrection } from '@/src/features/sync';
 import { useBooks, useBooksState, useMay, useNewId, useToday } from '@/src/providers';
 
 import { CustomerMissing } from './customer-missing';
@@ -52,8 +53,9 @@ function CustomerForm({ customer }: { customer?: Customer }): ReactElement {
   const [openingId] = useNewId();
   // What changed is judged against what the form showed, whatever another phone has saved since.
   const [before] = useState(customer);
-  const id = customer?.id ?? newId;
-  const form = useRuledForm(RULES, before);
+  const corrected = useCorrection('customer.save');
+  const id = customer?.id ?? corrected?.id ?? newId;
+  const form = useRuledForm(RULES, { ...before, ...corrected });
   const leave = useLeaveGuard(form.dirty);
 
   const name = useFormValue(form, 'name');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isLowStock } from '@/core/catalog';
 import { MenuRow, Notice, RowGroup } from '@/src/components/ui';
 import { usePremium } from '@/src/features/premium';
-import { openBackup } from '@/src/features/sync/sync-mark';
+import { openBackup } from '@/src/features/sync';
 import { useBooksState, useMay } from '@/src/providers';
 
 const LAPSE_WARNING_DAYS = 7;

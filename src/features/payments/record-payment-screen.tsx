@@ -2,28 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { WriteData } from '@/core/writes';
 import { FailedState, LoadingState } from '@/src/components/feedback';
 import { Page } from '@/src/components/layout';
-import type { RefusedWrite } from '@/src/data/state';
-import { useBooks, useBooksState, useHistory } from '@/src/providers';
+import { useCorrection } from '@/src/features/sync';
+import { useBooksState, useHistory } from '@/src/providers';
 
 import { PayerList } from './payer-list';
 import { PaymentForm } from './payment-form';
 
-function refusedPayment(
-  refused: readonly RefusedWrite[],
-  writeId?: string,
-): WriteData<'payment.create'> | undefined {
-  const write = refused.find((each) => each.write.id === writeId)?.write;
-  return write?.type === 'payment.create' ? write.data : undefined;
-}
-
 export function RecordPaymentScreen(): ReactElement {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ customerId?: string; docId?: string; correct?: string }>();
-  const { store } = useBooks();
-  const [corrected] = useState(() => refusedPayment(store.getState().refused, params.correct));
+  const params = useLocalSearchParams<{ customerId?: string; docId?: string }>();
+  const corrected = useCorrection('payment.create');
   const [customerId, setCustomerId] = useState(corrected?.customerId ?? params.customerId ?? '');
   const customer = useBooksState(({ customers }) => customers.get(customerId));
   const docId = corrected?.docId ?? params.docId;

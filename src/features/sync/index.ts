@@ -1,2 +1,3 @@
 export { SyncChip, useSyncStatus } from './sync-chip';
-export { MarkedRow, SyncBadge, SyncNotice, useMark } from './sync-mark';
+export { MarkedRow, SyncBadge, SyncNotice, openBackup, useMark } from './sync-mark';
+export { useCorrection } from './use-correction';

@@ -9,6 +9,7 @@ import { DESIGN_IDS, type DesignId } from '@/src/features/paper/designs';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { useStationery } from '@/src/features/paper/use-stationery';
 import { RoleGate, usePremiumGuard } from '@/src/features/premium';
+import { settingsWrite } from '@/src/features/settings/shop-form';
 import { useBooksState, useSave, useToday } from '@/src/providers';
 
 import { DesignThumbnail } from './design-thumbnail';
@@ -45,11 +46,7 @@ function DesignChooser(): ReactElement {
   const shown = samples.find((paper) => paper.design === designId);
 
   async function adopt(): Promise<void> {
-    const { id, name, currency, language, timeZone, defaultTaxRate } = business;
-    const { ok } = await save({
-      type: 'business.save',
-      data: { id, name, currency, language, timeZone, defaultTaxRate, designId },
-    });
+    const { ok } = await save(settingsWrite(business, { designId }));
     if (ok) toast.show(t('common.saved'));
   }
 

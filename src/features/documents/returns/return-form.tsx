@@ -10,6 +10,7 @@ import { MethodChips, SearchBox, useLeaveGuard } from '@/src/components/forms';
 import { ItemList, Page } from '@/src/components/layout';
 import { AppText, Button, Card, PillTabs, SectionHeading } from '@/src/components/ui';
 import { joinDetails } from '@/src/features/paper/paper';
+import { useCorrection } from '@/src/features/sync';
 import { useSearch } from '@/src/hooks';
 import { problemText, useFormat } from '@/src/i18n';
 import { useNewId, useSave, useToday } from '@/src/providers';
@@ -46,13 +47,19 @@ export function ReturnForm({ sale, customer }: ReturnFormProps): ReactElement {
   const format = useFormat();
   const toast = useToast();
   const date = useToday();
-  const [id] = useNewId();
+  const [newId] = useNewId();
+  const corrected = useCorrection('return.create');
+  const id = corrected?.id ?? newId;
   const { save, problem } = useSave();
-  const [picks, setPicks] = useState<ReturnPicks>({});
+  const [picks, setPicks] = useState<ReturnPicks>(() =>
+    Object.fromEntries(
+      corrected?.lines.map(({ index, qty, damaged = false }) => [index, { qty, damaged }]) ?? [],
+    ),
+  );
   const [typing, setTyping] = useState<ReturnableLine | null>(null);
   const [search, setSearch] = useState('');
-  const [preferred, setPreferred] = useState<Settling>('onAccount');
-  const [method, setMethod] = useState(likelyRefundMethod(sale));
+  const [preferred, setPreferred] = useState<Settling>(corrected?.refundMethod ? 'handBack' : 'onAccount');
+  const [method, setMethod] = useState(corrected?.refundMethod ?? likelyRefundMethod(sale));
 
   const lines = useMemo(() => (sale.voided ? [] : returnableLines(sale)), [sale]);
   const { matches } = useSearch(lines, search, nameOf);
