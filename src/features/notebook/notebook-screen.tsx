@@ -9,6 +9,7 @@ import { useLeaveGuard, useRuledForm } from '@/src/components/forms';
 import { Column, ItemList, Page, Row, goBack } from '@/src/components/layout';
 import { Button, ButtonRow } from '@/src/components/ui';
 import type { Summary } from '@/src/features/import/plan/summary';
+import { RoleGate } from '@/src/features/premium';
 import { useFormat } from '@/src/i18n';
 import { useBooks, useBusiness, useSave, useToday } from '@/src/providers';
 import { useServices } from '@/src/services';
@@ -29,6 +30,15 @@ import { PasteList } from './paste-list';
 const keyOf = ({ id }: CopiedDebt): string => id;
 
 export function NotebookScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RoleGate right="void" title={t('transfer.notebook.title')}>
+      <Notebook />
+    </RoleGate>
+  );
+}
+
+function Notebook(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();

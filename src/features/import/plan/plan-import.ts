@@ -49,6 +49,7 @@ export interface Plan {
   withheld: boolean;
 }
 
+const RULED_LINE = /^[-–—=_*.`~\s]+$/;
 const NO_WRITES: RowWrites = { intents: [], changed: [], amount: null, detail: null };
 
 function candidateReader<V extends Identity, E extends Named>(
@@ -72,7 +73,7 @@ function candidateReader<V extends Identity, E extends Named>(
     ) {
       reader.fault = { code: 'total' };
     }
-    if (values.name === '') reader.skip({ code: 'noName' });
+    if (values.name === '' || (!ownId && RULED_LINE.test(values.name))) reader.skip({ code: 'noName' });
     reader.checked('name', values.name, field.name);
     if (twin) reader.skip({ code: 'repeated', row: twin });
     if (!reader.fault) firstRows.set(key, reader.number).set(id, reader.number);
@@ -136,7 +137,7 @@ export async function planImport(
     newId: books.newId,
   };
   const rows = await (kind === 'products'
-    ? planRows(productImporter(shop))
+    ? planRows(productImporter(shop, table.headers[columns.category ?? -1]))
     : planRows(await customerImporter(shop)));
   return { rows, questions, withheld: hasAny(request.columns, closed) };
 }

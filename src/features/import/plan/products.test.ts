@@ -5,8 +5,8 @@ import { refusalOf } from '@/test/support/test-shop';
 import { workbook } from '@/test/support/workbook';
 
 const FILE = [
-  'Name,Price,Barcode,Cost,Category,Track stock,In stock',
-  'Tea,25.00,0012345678905,15.00,Food > Drinks,Y,1.000',
+  'Name,Price,Barcode,Cost,Categories,Track stock,In stock',
+  'Tea,25.00,0012345678905,15.00,"Food > Drinks (7Y2QHF3CRRAJ3IYZKUQDAC5A), Sale",Y,1.000',
   'Cola,22.00,,,drinks,Y,-11.000',
   'Repair,40.00,,,,N,0',
 ].join('\n');

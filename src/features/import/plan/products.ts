@@ -38,10 +38,15 @@ function variantName(title: string, options: readonly string[]): string {
   return title === '' || kept.length === 0 ? title : title + VARIANT_MARK + kept.join(' / ');
 }
 
-/** Other apps nest categories, as in `Clothing > Hoodies`. The last step is the one that fits on a chip. */
-function categoryIn(reader: RowReader): string | null {
+/**
+ * A product here has one short category. Other apps list several, nest them, and tag them with their own ids:
+ * `Clothing > Hoodies (7Y2QHF3CRRAJ3IYZKUQDAC5A), Sale` is `Hoodies`.
+ */
+function categoryIn(reader: RowReader, isList: boolean): string | null {
   const text = reader.text('category');
-  return reader.checked('category', reader.ownId ? text : (text.split(' > ').at(-1) ?? text));
+  const [first = ''] = isList ? text.split(', ') : [text];
+  const name = (first.split(' > ').at(-1) ?? '').replace(/ \([A-Z\d]{20,}\)$/, '');
+  return reader.checked('category', reader.ownId ? text : name);
 }
 
 function stockIn(reader: RowReader): Decimal | null {
@@ -50,7 +55,7 @@ function stockIn(reader: RowReader): Decimal | null {
   return isUntracked ? null : reader.amount('stock');
 }
 
-function productReader(): (reader: RowReader) => ProductValues {
+function productReader(listsCategories: boolean): (reader: RowReader) => ProductValues {
   const categoryOfTitle = new Map<string, string>();
   const rowOfBarcode = new Map<string, { row: number; name: string }>();
   let lastTitle = '';
@@ -72,7 +77,7 @@ function productReader(): (reader: RowReader) => ProductValues {
     lastTitle = reader.text('name') || (options.length > 0 ? lastTitle : '');
     const name = variantName(lastTitle, options);
     const price = reader.amount('price', field.money);
-    const category = categoryIn(reader);
+    const category = categoryIn(reader, listsCategories);
     if (category && (options.length > 0 || price === null)) categoryOfTitle.set(lastTitle, category);
     const barcode = barcodeIn(reader, name);
     return {
@@ -92,7 +97,7 @@ function productReader(): (reader: RowReader) => ProductValues {
   };
 }
 
-export function productImporter(shop: Shop): Importer<ProductValues, Product> {
+export function productImporter(shop: Shop, categoryHeader = ''): Importer<ProductValues, Product> {
   const standing = shop.categories.all().filter(({ deleted }) => !deleted);
   const categoryIds = new Map(standing.map(({ id, name }) => [nameKey(name), id]));
 
@@ -109,7 +114,7 @@ export function productImporter(shop: Shop): Importer<ProductValues, Product> {
   return {
     records: shop.products,
     codeOf,
-    read: productReader(),
+    read: productReader(fold(categoryHeader).endsWith('s')),
     write({ reader, values, existing, id: newId }) {
       const { name, cost, category, stock, reorderLevel } = values;
       const price = values.price ?? existing?.price ?? null;

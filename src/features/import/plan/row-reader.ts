@@ -48,7 +48,8 @@ export class RowReader {
   }
 
   text(field: Field): string {
-    return textOf(this.cell(field));
+    const text = textOf(this.cell(field));
+    return this.ownId ? text : text.replace(/[\s\u200b]+/g, ' ').trim();
   }
 
   value(field: Field): string {

@@ -5,7 +5,7 @@ import type { Cell } from '../file/sheet';
 import words from './words.json';
 
 /** What people and programs write in a cell to say that it is empty. */
-const NOTHING = /^(?:\p{Sc}?\s*[-–—]+|#?n\/a|na|nan|null|none|nil|\\N)$/iu;
+const NOTHING = /^(?:\p{Sc}?\s*[-–—]+|n\/a|na|null|none|nil|\\N)$/iu;
 
 export function textOf(cell: Cell | undefined): string {
   // A workbook holds binary fractions: 0.3 may arrive as 0.30000000000000004.
