@@ -18,9 +18,9 @@ test('customers come in from an old Excel CSV, and only once', async ({ openShop
   const file = 'Mis clientes\n\nNombre;Teléfono;Saldo\nJosé Muñoz;0612345678;1.500\nInés;;-20\nTotal;;1.480';
   const review = async () => {
     await choose(phone, 'clientes.csv', Buffer.from(file, 'latin1'));
-    await expect(phone.text('Which of these looks right?')).toBeVisible();
+    await expect(phone.text('Tap the text that looks right')).toBeVisible();
     await phone.checkScreen('import-encoding');
-    await phone.tap('Teléfono');
+    await phone.tap('José Muñoz');
     await expect(phone.text('What does 1.500 in row 4 mean?')).toBeVisible();
     await phone.tap(radio(phone, '1500'));
   };
@@ -35,15 +35,24 @@ test('customers come in from an old Excel CSV, and only once', async ({ openShop
   await review();
   await expect(phone.button('Nothing to import')).toBeDisabled();
   await expect
-    .poll(async () => (await shop.onServer()).customers?.map((each) => [each.name, each.phone, each.balance]).sort())
-    .toEqual([['Inés', null, '-20.00'], ['José Muñoz', '0612345678', '1500.00']]);
+    .poll(async () =>
+      (await shop.onServer()).customers?.map((each) => [each.name, each.phone, each.balance]).sort(),
+    )
+    .toEqual([
+      ['Inés', null, '-20.00'],
+      ['José Muñoz', '0612345678', '1500.00'],
+    ]);
 });
 
 test('products come in from a workbook, with a column changed', async ({ openShop, openPhone }) => {
   const shop = await openShop();
   await shop.addProduct('Tea', '3');
   const phone = await openPhone(shop.owner, { route: '/import?kind=products' });
-  const items = [['Item', 'Price', 'Market', 'Barcode', 'Cost'], ['Tea', 5, 4, '0042', 2], ['Cola', 9, 8, '4.6347E+11', 6]];
+  const items = [
+    ['Item', 'Price', 'Market', 'Barcode', 'Cost'],
+    ['Tea', 5, 4, '0042', 2],
+    ['Cola', 9, 8, '4.6347E+11', 6],
+  ];
   await choose(phone, 'items.xlsx', workbook({ Notes: [['Keep this sheet']], Items: items }));
   await expect(phone.text(/Cost, category and stock are left out/)).toBeVisible();
 
@@ -61,8 +70,13 @@ test('products come in from a workbook, with a column changed', async ({ openSho
 
   await expect(phone.page).toHaveURL(/\/products$/);
   await expect
-    .poll(async () => (await shop.onServer()).products.map((each) => [each.name, each.price, each.barcode, each.cost]).sort())
-    .toEqual([['Cola', '8.00', null, null], ['Tea', '4.00', '0042', null]]);
+    .poll(async () =>
+      (await shop.onServer()).products.map((each) => [each.name, each.price, each.barcode, each.cost]).sort(),
+    )
+    .toEqual([
+      ['Cola', '8.00', null, null],
+      ['Tea', '4.00', '0042', null],
+    ]);
 });
 
 test('10,000 products import while the screen still answers', async ({ openShop, openPhone, server }) => {
@@ -70,7 +84,10 @@ test('10,000 products import while the screen still answers', async ({ openShop,
   const patiently = { timeout: 120_000 };
   const shop = await openShop({ premium: true });
   const phone = await openPhone(shop.owner, { route: '/import?kind=products' });
-  const rows = Array.from({ length: 10_000 }, (_, at) => `Item ${at},${at}.50,${5e12 + at},Shelf ${at % 40},${1 + (at % 9)}`);
+  const rows = Array.from(
+    { length: 10_000 },
+    (_, at) => `Item ${at},${at}.50,${5e12 + at},Shelf ${at % 40},${1 + (at % 9)}`,
+  );
   await choose(phone, 'catalog.csv', `Name,Price,Barcode,Category,Stock\n${rows.join('\n')}`);
   await expect(phone.button('Import 10,000 products')).toBeVisible(patiently);
   await phone.tap('Import 10,000 products');

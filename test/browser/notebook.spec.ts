@@ -3,7 +3,9 @@ import { expect, test } from './support';
 const LAGOS = { currency: 'NGN', country: 'NG' };
 
 const balancesOf = async (shop) =>
-  ((await shop.onServer()).customers ?? []).flatMap(({ name, balance, deleted }) => (deleted ? [] : `${name} ${balance}`)).sort();
+  ((await shop.onServer()).customers ?? [])
+    .flatMap(({ name, balance, deleted }) => (deleted ? [] : `${name} ${balance}`))
+    .sort();
 
 test('a notebook is typed in without leaving the keyboard, offline', async ({ openShop, openPhone }) => {
   const shop = await openShop(LAGOS);
@@ -23,8 +25,9 @@ test('a notebook is typed in without leaving the keyboard, offline', async ({ op
   await type('Musa', '12000');
   await phone.tap('Undo Musa');
   await expect(phone.text('1 debt copied: ₦5,000')).toBeVisible();
-  await phone.tap(phone.field('Name'));
-  await type('Musa', '1200');
+  await expect(phone.field('Name')).toHaveValue('Musa');
+  await phone.field('Amount').fill('1200');
+  await phone.page.keyboard.press('Enter');
   await expect(phone.text('2 debts copied: ₦6,200')).toBeVisible();
 
   await phone.tap('Phone and date');
@@ -50,7 +53,9 @@ test('a pasted list is shown, with reasons, before it is saved', async ({ openSh
   await shop.addCustomer('Tunde', { owes: '100' });
   const phone = await openPhone(shop.owner, { route: '/notebook', width: 320, height: 640, dark: true });
   await phone.tap('Paste a list');
-  await phone.field('Your list').fill('1. Ada 5,000 03/04/2026\n2. Musa - ₦1200 08031234567\n3. Tunde 300\n4. Grace 2 bags 500');
+  await phone
+    .field('Your list')
+    .fill('1. Ada 5,000 03/04/2026\n2. Musa - ₦1200 08031234567\n3. Tunde 300\n4. Grace 2 bags 500');
   await phone.checkScreen('paste');
   await phone.tap('Check the list');
 
@@ -66,7 +71,9 @@ test('a pasted list is shown, with reasons, before it is saved', async ({ openSh
   await expect(phone.text('2 debts copied: ₦6,200')).toBeVisible();
   await phone.checkScreen('paste-done');
   await expect.poll(() => balancesOf(shop)).toEqual(['Ada 5000.00', 'Musa 1200.00', 'Tunde 100.00']);
-  expect((await shop.onServer()).adjustments).toContainEqual(expect.objectContaining({ amount: '5000.00', date: '2026-04-03' }));
+  expect((await shop.onServer()).adjustments).toContainEqual(
+    expect.objectContaining({ amount: '5000.00', date: '2026-04-03' }),
+  );
 });
 
 test('a cashier cannot copy debts, import products or export', async ({ openShop, openPhone }) => {

@@ -21,7 +21,7 @@ import { useServices } from '@/src/services';
 import type { PickedFile } from '@/src/services/pickers';
 
 import type { OpenFile } from './file-review';
-import { OLD_ENCODINGS, sampleIn, type Encoding } from './file/read-csv';
+import { encodingSamples, type Encoding } from './file/read-csv';
 import { readSheets } from './file/read-file';
 import { IMPORT_LIMITS, MOST_FILE_BYTES } from './file/sheet';
 import { SheetPicture } from './sheet-picture';
@@ -114,11 +114,11 @@ export function ChooseFile({ kind, onKind, onOpen }: ChooseFileProps): ReactElem
           onClose={() => setFailure(null)}
         >
           <RowGroup>
-            {OLD_ENCODINGS.map((encoding) => (
+            {encodingSamples(oldFile.bytes).map(({ encoding, sample }) => (
               <MenuRow
                 key={encoding}
                 icon="translate"
-                title={sampleIn(oldFile.bytes, encoding)}
+                title={sample}
                 onPress={() => void open(oldFile, encoding)}
               />
             ))}

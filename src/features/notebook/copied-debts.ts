@@ -1,11 +1,11 @@
 /** A notebook's debts become opening balances, which are never sales. */
 import { nameKey } from '@/core/catalog';
 import type { Day } from '@/core/dates';
-import type { Decimal } from '@/core/decimal';
-import { latinDigits } from '@/core/format/digits';
-import { phoneKey } from '@/core/format/phone';
+import { NO_MONEY, type Decimal } from '@/core/decimal';
 import type { Customer } from '@/core/records';
 import type { Intent } from '@/src/data/saving';
+import { markDeleted } from '@/src/features/customers/customer-writes';
+import { PhoneBook } from '@/src/features/customers/directory';
 import type { PlannedRow } from '@/src/features/import/plan/plan-import';
 
 export interface TypedDebt {
@@ -22,26 +22,19 @@ export interface CopiedDebt extends TypedDebt {
   isNewCustomer: boolean;
 }
 
-const lastDigits = (phone: string): string => latinDigits(phone).replace(/\D/g, '').slice(-5);
-
+/** Every customer with this name or this phone. */
 export function lookalikes(
   customers: readonly Customer[],
   { name, phone }: TypedDebt,
   country: string | null,
 ): Customer[] {
-  const [key, tail] = [nameKey(name), lastDigits(phone ?? '')];
-  // Reading a phone number is slow, so only those that end alike are read.
-  const isSamePhone = (other: string | null): boolean =>
-    Boolean(
-      phone &&
-      other &&
-      tail &&
-      lastDigits(other) === tail &&
-      phoneKey(other, country) === phoneKey(phone, country),
-    );
-  return customers.filter(
-    (customer) => !customer.deleted && (nameKey(customer.name) === key || isSamePhone(customer.phone)),
-  );
+  const standing = customers.filter(({ deleted, balance }) => !deleted || balance !== NO_MONEY);
+  const phones = new PhoneBook<Customer>(country);
+  for (const customer of standing) if (phone && customer.phone) phones.add(customer.phone, customer);
+  const key = nameKey(name);
+  return [
+    ...new Set([...phones.holdersOf(phone ?? ''), ...standing.filter((each) => nameKey(each.name) === key)]),
+  ];
 }
 
 export function copyIntents(debt: CopiedDebt, existing: Customer | undefined, today: Day): Intent[] {
@@ -61,7 +54,7 @@ export function copyIntents(debt: CopiedDebt, existing: Customer | undefined, to
 export function undoIntents(debt: CopiedDebt, customer: Customer | undefined, today: Day): Intent[] {
   const voiding: Intent = { type: 'adjustment.void', data: { id: debt.id, date: today } };
   if (!debt.isNewCustomer || customer?.balance !== debt.amount) return [voiding];
-  return [voiding, { type: 'customer.save', data: { id: customer.id, name: customer.name, deleted: true } }];
+  return [voiding, markDeleted(customer, true)];
 }
 
 export function debtsIn(rows: readonly PlannedRow[], today: Day): CopiedDebt[] {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/src/components/ui';
-import { balanceFigure } from '@/src/features/import/review/balance-figure';
+import { balanceFigure } from '@/src/features/customers/balance-figure';
 import { joinDetails } from '@/src/features/paper/paper';
 import { MarkedRow } from '@/src/features/sync';
 import { useFormat } from '@/src/i18n';

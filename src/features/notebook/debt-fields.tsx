@@ -7,11 +7,11 @@ import { field } from '@/core/fields';
 import { Bound, BoundInput, DateField, rule, type RuledForm } from '@/src/components/forms';
 import { Column, Row } from '@/src/components/layout';
 import { Fold } from '@/src/components/ui';
+import { NAME_AND_PHONE } from '@/src/features/customers/customer-rules';
 
 export const DEBT_RULES = {
-  name: rule.text(field.name),
+  ...NAME_AND_PHONE,
   amount: rule.decimal('money', field.signedMoney),
-  phone: rule.optional(rule.text(field.shortText)),
   since: rule.choice<Day | null>(null),
 };
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Decimal } from '@/core/decimal';
 import type { Customer } from '@/core/records';
 import { Sheet } from '@/src/components/feedback';
-import { Avatar, Button, ListRow, RowGroup } from '@/src/components/ui';
-import { balanceFigure } from '@/src/features/import/review/balance-figure';
+import { Button, ListRow, RowGroup } from '@/src/components/ui';
+import { useCustomerRow } from '@/src/features/customers/customer-row';
 import { useFormat } from '@/src/i18n';
 
 interface KnownCustomerSheetProps {
@@ -26,6 +26,7 @@ export function KnownCustomerSheet({
 }: KnownCustomerSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const rowOf = useCustomerRow();
   return (
     <Sheet
       title={t('transfer.notebook.known')}
@@ -37,14 +38,7 @@ export function KnownCustomerSheet({
     >
       <RowGroup>
         {customers.slice(0, MOST_SHOWN).map((customer) => (
-          <ListRow
-            key={customer.id}
-            leading={<Avatar name={customer.name} />}
-            title={customer.name}
-            subtitle={customer.phone && format.leftToRight(customer.phone)}
-            {...balanceFigure(customer.balance, t, format)}
-            onPress={() => onChoose(customer)}
-          />
+          <ListRow key={customer.id} {...rowOf(customer)} onPress={() => onChoose(customer)} />
         ))}
       </RowGroup>
     </Sheet>

@@ -81,7 +81,13 @@ function Notebook(): ReactElement {
   async function undo(debt: CopiedDebt): Promise<void> {
     if (!(await save(undoIntents(debt, store.getState().customers.get(debt.customerId), today))).ok) return;
     setCopied((before) => before.filter(({ id }) => id !== debt.id));
-    toast.show(t('transfer.notebook.undone', { name: debt.name, amount: format.money(debt.amount) }));
+    if (form.dirty)
+      return toast.show(
+        t('transfer.notebook.undone', { name: debt.name, amount: format.money(debt.amount) }),
+      );
+    // Back in the form, a slip is mended without typing everything again.
+    for (const name of ['name', 'amount', 'phone', 'since'] as const) form.set(name, debt[name]);
+    form.focus('amount');
   }
 
   function takePasted({ toSave }: Summary): void {

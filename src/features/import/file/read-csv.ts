@@ -8,11 +8,12 @@ import { giveWay } from '../slices';
 import { HEAD_ROWS, checkRowCount, type Sheet } from './sheet';
 
 /** What Excel saves plain CSV as in the app's languages. Bytes cannot tell them apart, so the user does. */
-export const OLD_ENCODINGS = ['windows-1252', 'windows-1256'] as const;
+const OLD_ENCODINGS = ['windows-1252', 'windows-1256'] as const;
 export type Encoding = 'utf-8' | (typeof OLD_ENCODINGS)[number];
 
 /** The comma is last, to lose a tie: it also stands inside amounts. */
 const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_REACH = 20;
 const CHUNK_LENGTH = 64 * 1024;
 
 function decode(bytes: Uint8Array, encoding: Encoding): string {
@@ -25,11 +26,17 @@ function decode(bytes: Uint8Array, encoding: Encoding): string {
   }
 }
 
-/** The first words that this encoding decides the look of. */
-export function sampleIn(bytes: Uint8Array, encoding: Encoding): string {
-  const at = bytes.findIndex((byte) => byte > 0x7f);
-  const around = new TextDecoder(encoding).decode(bytes.subarray(Math.max(0, at - 20), at + 20));
-  return around.split(/[\t;|,"\r\n]/).find((cell) => /[^ -~]/.test(cell)) ?? around;
+/** The first cell that the old encodings disagree on, as each reads it. Where they agree on all, one is enough. */
+export function encodingSamples(bytes: Uint8Array): { encoding: Encoding; sample: string }[] {
+  const everyByte = Uint8Array.from({ length: 256 }, (_, byte) => byte);
+  const [one = '', other = ''] = OLD_ENCODINGS.map((encoding) => new TextDecoder(encoding).decode(everyByte));
+  const disputed = bytes.findIndex((byte) => one[byte] !== other[byte]);
+  const at = disputed < 0 ? bytes.findIndex((byte) => byte > 0x7f) : disputed;
+  return OLD_ENCODINGS.slice(0, disputed < 0 ? 1 : undefined).map((encoding) => {
+    const cells = (from: number, to: number): string[] =>
+      new TextDecoder(encoding).decode(bytes.subarray(Math.max(0, from), to)).split(/[\t;|,"\r\n]/);
+    return { encoding, sample: `${cells(at - SAMPLE_REACH, at).at(-1)}${cells(at, at + SAMPLE_REACH)[0]}` };
+  });
 }
 
 /** The one that splits the most rows. Papa's own guess is misled by title rows and decimal commas. */
@@ -70,5 +77,5 @@ export async function readCsv(bytes: Uint8Array, encoding: Encoding): Promise<Sh
       complete: () => resolve(),
     });
   });
-  return { name: '', rows };
+  return { name: '', rows, isDelimited: true };
 }

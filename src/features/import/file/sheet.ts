@@ -15,6 +15,8 @@ export interface Sheet {
   name: string;
   /** Empty rows are kept, so that a row has the number that a spreadsheet shows for it. */
   rows: Cell[][];
+  /** In delimited text, a stray comma pushes every later cell of its row one column along. */
+  isDelimited: boolean;
 }
 
 export function isFilled(cell: Cell | undefined): cell is Cell {

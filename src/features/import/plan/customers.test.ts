@@ -44,7 +44,15 @@ test.each([
 
 test('a bad row is skipped with its number and reason, and the rest come in', async () => {
   const shop = await importingShop();
-  const rows = ['-----,5', 'Ada,NaN', 'Musa,1,500', 'Grace,5', 'GRACE,7', `${'x'.repeat(201)},1`, 'Tunde,0.125'];
+  const rows = [
+    '-----,5',
+    'Ada,NaN',
+    'Musa,1,500',
+    'Grace,5',
+    'GRACE,7',
+    `${'x'.repeat(201)},1`,
+    'Tunde,0.125',
+  ];
   const { remarks } = await shop.bring('customers', `Name,Balance\n${rows.join('\n')}`);
   expect(remarks).toEqual([
     '2 noName',

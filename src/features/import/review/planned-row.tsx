@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ListRow } from '@/src/components/ui';
+import { balanceFigure } from '@/src/features/customers/balance-figure';
 import { joinDetails } from '@/src/features/paper/paper';
 import { useFormat } from '@/src/i18n';
 import { space } from '@/src/theme';
 
 import type { PlannedRow } from '../plan/plan-import';
 import { remarkText } from '../plan/remarks';
-import { balanceFigure } from './balance-figure';
 
 interface PlannedRowViewProps {
   row: PlannedRow;

@@ -72,8 +72,8 @@ async function findTable(sheet: Sheet, kind: ImportKind): Promise<Table> {
 
   const faultOf = (cells: Cell[]): Remark | undefined => {
     if (header?.every((cell, column) => cell === cells[column])) return { code: 'notInList' };
-    // An unquoted `1,500` pushes every later cell one column along.
-    return header && cells.slice(header.length).some(isFilled) ? { code: 'tooManyCells' } : undefined;
+    const overflows = sheet.isDelimited && header && cells.slice(header.length).some(isFilled);
+    return overflows ? { code: 'tooManyCells' } : undefined;
   };
 
   const rows: TableRow[] = [];
@@ -83,7 +83,7 @@ async function findTable(sheet: Sheet, kind: ImportKind): Promise<Table> {
   });
   if (isWide) markFooter(rows);
 
-  const length = Math.min(MOST_COLUMNS, header?.length ?? Math.max(0, ...head.map((row) => row.length)));
+  const length = Math.min(MOST_COLUMNS, Math.max(0, ...head.map((row) => row.length)));
   const headers = Array.from({ length }, (_, column) => textOf(header?.[column]));
   return { name: sheet.name, headers, recognised, rows };
 }
