@@ -5,7 +5,7 @@ const UNCOMPILED = [
   '@notifee',
   '@shopify/flash-list',
   '@point-of-sale',
-  '@exodus',
+  '@kayahr',
 ];
 
 const projectFor = (platform) => ({

@@ -1,5 +1,10 @@
 // Hermes' own TextDecoder knows only UTF-8.
-import { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import '@kayahr/text-encoding/encodings/windows-1252';
+import '@kayahr/text-encoding/encodings/windows-1256';
+
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 import Papa from 'papaparse';
 
 import { refuse } from '@/core/errors';
@@ -16,13 +21,22 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_REACH = 20;
 const CHUNK_LENGTH = 64 * 1024;
 
-function decode(bytes: Uint8Array, encoding: Encoding): string {
-  const marked = getBOMEncoding(bytes);
+/** By the two bytes that such a file starts with. */
+const MARKED: Record<string, string> = { '255,254': 'utf-16le', '254,255': 'utf-16be' };
+
+async function decode(bytes: Uint8Array, encoding: Encoding): Promise<string> {
+  const marked = MARKED[`${bytes[0]},${bytes[1]}`];
   if (!marked && bytes.subarray(0, CHUNK_LENGTH).includes(0)) refuse('file_not_table');
+  const decoder = new TextDecoder(marked ?? encoding, { fatal: true });
+  let text = '';
   try {
-    return new TextDecoder(marked ?? encoding, { fatal: true }).decode(bytes);
+    for (let at = 0; at < bytes.length; at += CHUNK_LENGTH) {
+      text += decoder.decode(bytes.subarray(at, at + CHUNK_LENGTH), { stream: true });
+      await giveWay();
+    }
+    return text + decoder.decode();
   } catch {
-    return refuse('file_not_utf8');
+    return refuse(marked ? 'file_not_table' : 'file_not_utf8');
   }
 }
 
@@ -50,7 +64,7 @@ function delimiterOf(text: string): string {
 }
 
 export async function readCsv(bytes: Uint8Array, encoding: Encoding): Promise<Sheet> {
-  const text = decode(bytes, encoding).replace(/\r+\n|\r/g, '\n');
+  const text = (await decode(bytes, encoding)).replace(/\r+\n|\r/g, '\n');
   if (/^\s*(<[?!a-z]|\[?\s*\{)/i.test(text.slice(0, 100))) refuse('file_not_table');
   const rows: string[][] = [];
 

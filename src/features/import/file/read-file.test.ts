@@ -45,7 +45,7 @@ describe('a CSV file', () => {
   });
 
   test('keeps quoted cells whole across its chunks', async () => {
-    const rows = Array.from({ length: 9_000 }, (_, index) => [`5" nail,\nbox ${index}`, String(index)]);
+    const rows = Array.from({ length: 9_000 }, (_, index) => [`5" مسمار,\n₦😀 ${index}`, String(index)]);
     const file = rows.map(([name, price]) => `"${name.replace('"', '""')}","${price}"`).join('\r\n');
     expect(await rowsOf(file)).toEqual(rows);
   });
