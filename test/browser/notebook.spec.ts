@@ -70,6 +70,8 @@ test('a pasted list is shown, with reasons, before it is saved', async ({ openSh
 
   await expect(phone.text('2 debts copied: ₦6,200')).toBeVisible();
   await phone.checkScreen('paste-done');
+  await phone.tap('Paste a list');
+  await expect(phone.field('Your list')).toHaveValue('4. Grace 2 bags 500');
   await expect.poll(() => balancesOf(shop)).toEqual(['Ada 5000.00', 'Musa 1200.00', 'Tunde 100.00']);
   expect((await shop.onServer()).adjustments).toContainEqual(
     expect.objectContaining({ amount: '5000.00', date: '2026-04-03' }),

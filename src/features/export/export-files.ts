@@ -74,18 +74,13 @@ export async function exportFile(
     rowsOf: (fact: Records[K]) => T[],
   ): Promise<string | null> {
     if (!isHistoryWhole()) refuse('history_arriving');
-    const newestFirst: Records[K][][] = [];
-    await books.history.scan(
-      of,
-      range,
-      (facts) => void newestFirst.push([...facts].sort(compareEntries) as Records[K][]),
-    );
-    if (!isHistoryWhole()) refuse('history_arriving');
-    const lines: string[] = [];
-    await inSlices(newestFirst.reverse().flat(), (fact) => {
-      lines.push(...rowsOf(fact as Records[K]).map((row) => lineOf(layout, row)));
+    const newestFirst: string[][] = [];
+    await books.history.scan(of, range, (facts) => {
+      const inOrder = [...(facts as Records[K][])].sort(compareEntries);
+      newestFirst.push(inOrder.flatMap(rowsOf).map((row) => lineOf(layout, row)));
     });
-    return fileOf(layout, lines);
+    if (!isHistoryWhole()) refuse('history_arriving');
+    return fileOf(layout, newestFirst.reverse().flat());
   }
 
   if (kind === 'documents') return history(kind, documentLayout(t), linesOf);

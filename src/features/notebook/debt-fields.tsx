@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { Day } from '@/core/dates';
 import { field } from '@/core/fields';
@@ -21,13 +21,19 @@ interface DebtFieldsProps {
   onNext: () => void;
 }
 
-/** Two to a line, so that the list still shows above the keyboard. */
+/** Two to a line where they fit, so that the list still shows above the keyboard. */
 export function DebtFields({ form, today, onNext }: DebtFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const atLeast = (width: number): ViewStyle => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: width * fontScale,
+  });
   return (
     <Column gap={0}>
-      <Row align="flex-start" gap={2}>
-        <View style={styles.wider}>
+      <Row align="flex-start" gap={2} wrap>
+        <View style={atLeast(145)}>
           <BoundInput
             form={form}
             name="name"
@@ -37,13 +43,13 @@ export function DebtFields({ form, today, onNext }: DebtFieldsProps): ReactEleme
             autoFocus
           />
         </View>
-        <Column fill>
+        <View style={atLeast(120)}>
           <BoundInput form={form} name="amount" label={t('common.amount')} onNext={onNext} />
-        </Column>
+        </View>
       </Row>
       <Fold label={t('transfer.notebook.more')}>
         <Row align="flex-start" gap={2} wrap>
-          <View style={styles.half}>
+          <View style={atLeast(160)}>
             <BoundInput
               form={form}
               name="phone"
@@ -53,7 +59,7 @@ export function DebtFields({ form, today, onNext }: DebtFieldsProps): ReactEleme
               onNext={onNext}
             />
           </View>
-          <View style={styles.half}>
+          <View style={atLeast(160)}>
             <Bound form={form} name="since">
               {(control) => (
                 <DateField
@@ -71,8 +77,3 @@ export function DebtFields({ form, today, onNext }: DebtFieldsProps): ReactEleme
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  wider: { flex: 1.2 },
-  half: { flexGrow: 1, flexBasis: 160 },
-});

@@ -26,6 +26,7 @@ import { CopiedRow } from './copied-row';
 import { DEBT_RULES, DebtFields } from './debt-fields';
 import { KnownCustomerSheet } from './known-customer-sheet';
 import { PasteList } from './paste-list';
+import { linesToMend } from './pasted-list';
 
 const keyOf = ({ id }: CopiedDebt): string => id;
 
@@ -90,9 +91,11 @@ function Notebook(): ReactElement {
     form.focus('amount');
   }
 
-  function takePasted({ toSave }: Summary): void {
+  function takePasted({ toSave, groups }: Summary): void {
+    const rest = linesToMend(pasted, groups.skip);
+    if (rest !== '') toast.show(t('transfer.notebook.linesKept'));
     setCopied((before) => debtsIn(toSave, today).concat(before));
-    setPasted('');
+    setPasted(rest);
     setPasting(false);
   }
 
