@@ -22,14 +22,17 @@ export function createLog(level: Settings['logLevel'] = 'info'): Logger {
   return pino({ level, serializers: { error: describeError } });
 }
 
-/** Logs a route's pattern and never its address, which can hold ids and link tokens. */
+/**
+ * Logs a route's pattern and never its address, which can hold ids and link tokens. Every open phone polls,
+ * so calls that succeed show only at the debug level.
+ */
 export function logRequests(log: Logger): RequestHandler {
   return (request, response, next) => {
     const start = performance.now();
     response.once('finish', () => {
-      const ms = Math.round(performance.now() - start);
-      log.info(
-        { method: request.method, route: request.route?.path, status: response.statusCode, ms },
+      const call = { method: request.method, route: request.route?.path, status: response.statusCode };
+      log[call.status < 400 ? 'debug' : 'info'](
+        { ...call, ms: Math.round(performance.now() - start) },
         'call',
       );
     });

@@ -12,6 +12,9 @@ async function main([email, day, ...extra]: string[]): Promise<void> {
 
   const db = await openDatabase(readDatabaseUrl(process.env), 1);
   try {
+    if (!(await db.sequelize.getQueryInterface().tableExists('businesses'))) {
+      throw new SetupError('The database at DATABASE_URL has no books. Start the server on it first.');
+    }
     const { premium, premiumUntil } = await setPremiumDay(db, email.trim().toLowerCase(), day);
     console.log(`Premium ${premium ? 'runs until' : 'ended at'} ${premiumUntil}.`);
   } finally {

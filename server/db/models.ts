@@ -3,11 +3,11 @@ import { DataTypes, type Model, type ModelStatic, type Optional, type Sequelize 
 import { defineBookModels, type BookModels } from '../books/models';
 
 /** `Given` names the columns that fill themselves in. */
-export type Table<Row extends object, Given extends keyof Row = never> = ModelStatic<
+type Table<Row extends object, Given extends keyof Row = never> = ModelStatic<
   Model<Row, Optional<Row, Given>> & Row
 >;
 
-export interface UserRow {
+interface UserRow {
   id: string;
   /** Proved to be theirs before the row is made. */
   email: string;

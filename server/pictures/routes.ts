@@ -6,10 +6,12 @@ import { field, parseInput } from '@/core/fields';
 import { LIMITS } from '@/core/limits';
 
 import { memberWith, signedIn } from '../accounts/caller';
+import type { Membership } from '../accounts/membership';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 
-export const PICTURES_PER_BUSINESS = 20_000;
+/** Anyone can open a shop, and one that has never had Premium needs room only for its logos. */
+export const PICTURE_ROOM = { free: 100, premium: 20_000 } as const;
 
 const SIGNATURES = [
   { type: 'image/jpeg', start: Buffer.from('ffd8ff', 'hex') },
@@ -21,7 +23,12 @@ function typeOf(bytes: Buffer): string {
   return signature?.type ?? refuse('bad_picture');
 }
 
-function storePicture(db: Database, businessId: string, id: string, bytes: Buffer): Promise<void> {
+function storePicture(
+  db: Database,
+  { businessId, premiumUntil }: Membership,
+  id: string,
+  bytes: Buffer,
+): Promise<void> {
   const type = typeOf(bytes);
   return db.locking({ table: 'businesses', id: businessId }, async (sql) => {
     const [shop] = await sql.query<{ same: boolean | null; pictures: number }>(
@@ -33,7 +40,7 @@ function storePicture(db: Database, businessId: string, id: string, bytes: Buffe
     if (!shop) refuse('no_business');
     if (shop.same) return;
     if (shop.same === false) refuse('id_taken');
-    if (shop.pictures >= PICTURES_PER_BUSINESS) refuse('too_many_pictures');
+    if (shop.pictures >= PICTURE_ROOM[premiumUntil ? 'premium' : 'free']) refuse('too_many_pictures');
     const picture = [businessId, id, type, bytes];
     await sql.query('INSERT INTO pictures (business_id, id, type, bytes) VALUES ($1, $2, $3, $4)', picture);
   });
@@ -44,9 +51,9 @@ export function pictureRoutes({ db }: Context): Router {
   const pictureBytes = express.raw({ type: () => true, limit: LIMITS.bytesPerPicture });
 
   router.put('/pictures/:id', signedIn(db), pictureBytes, async (request, response) => {
-    const { businessId } = memberWith(response, 'catalog', 'upload');
+    const membership = memberWith(response, 'catalog', 'upload');
     const id = parseInput(field.id, request.params.id);
-    await storePicture(db, businessId, id, request.body ?? refuse('bad_picture'));
+    await storePicture(db, membership, id, request.body ?? refuse('bad_picture'));
     response.json({ url: `/pictures/${id}` });
   });
 

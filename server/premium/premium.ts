@@ -7,12 +7,12 @@ import { changeBooks } from '../books/locked-books';
 import type { Database } from '../db/database';
 import { SetupError } from '../settings';
 
-export interface PremiumStatus {
+interface PremiumStatus {
   premium: boolean;
   premiumUntil: Instant;
 }
 
-export function changePremium(
+function changePremium(
   db: Database,
   businessId: string,
   endOf: (business: Business, now: Instant) => Instant,

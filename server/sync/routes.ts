@@ -8,6 +8,7 @@ import { pushSchema } from '@/core/protocol';
 
 import { callerOf, signedIn, type Caller } from '../accounts/caller';
 import type { Context } from '../context';
+import { sendJsonText } from '../http/bodies';
 import { parseWrites } from './batch';
 import { decodeCursor } from './cursor';
 import { pull } from './pull';
@@ -44,29 +45,25 @@ function noPageIfRefused(error: unknown): null {
 
 export function syncRoutes({ db, invitationMail }: Context): Router {
   const router = Router();
+  const pushJson = express.json({ limit: LIMITS.bytesPerPush });
 
-  router.post(
-    '/sync',
-    signedIn(db),
-    express.json({ limit: LIMITS.bytesPerPush }),
-    async (request, response) => {
-      const caller = callerOf(response);
-      const batch = readPush(request, caller);
-      const { results, membership, saved } = await push(db, caller.membership, batch);
-      if (batch.writes.some(({ command }) => command?.type === 'member.save')) invitationMail.wake();
+  router.post('/sync', signedIn(db), pushJson, async (request, response) => {
+    const caller = callerOf(response);
+    const batch = readPush(request, caller);
+    const { results, membership, saved } = await push(db, caller.membership, batch);
+    if (batch.writes.some(({ command }) => command?.type === 'member.save')) invitationMail.wake();
 
-      const next = { reader: batch.author, membership, since: batch.cursor, saved };
-      const page = batch.wantsPage && (await pull(db, next).catch(noPageIfRefused));
-      response.status(results.every(({ ok }) => ok) ? 200 : 422);
-      response.type('json').send(`{"results":${JSON.stringify(results)}${page ? `,"page":${page}` : ''}}`);
-    },
-  );
+    const next = { reader: batch.author, membership, since: batch.cursor, saved };
+    const page = batch.wantsPage && (await pull(db, next).catch(noPageIfRefused));
+    response.status(results.every(({ ok }) => ok) ? 200 : 422);
+    sendJsonText(response, `{"results":${JSON.stringify(results)}${page ? `,"page":${page}` : ''}}`);
+  });
 
   router.get('/sync', signedIn(db), async (request, response) => {
     const { uid, sessionId, membership } = callerOf(response);
     const { since, device, limit } = parseInput(pullSchema, request.query);
     const reader = { uid, deviceId: device ?? sessionId };
-    response.type('json').send(await pull(db, { reader, membership, since: decodeCursor(since), limit }));
+    sendJsonText(response, await pull(db, { reader, membership, since: decodeCursor(since), limit }));
   });
 
   return router;

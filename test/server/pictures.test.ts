@@ -4,7 +4,7 @@ import request from 'supertest';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { LIMITS } from '@/core/limits';
-import { PICTURES_PER_BUSINESS } from '@/server/pictures/routes';
+import { PICTURE_ROOM } from '@/server/pictures/routes';
 import { startTestServer, write, type TestServer, type TestUser } from '@/test/support/server';
 
 let server: TestServer;
@@ -77,12 +77,13 @@ test(`members see their shop's pictures, and those with the catalog add them`, a
   expect((await get(cashier, id)).status).toBe(403);
 });
 
-test('a shop has room for only so many', async () => {
+test.each(['free', 'premium'] as const)('a %s shop has room for only so many', async (plan) => {
   const shop = await server.openShop();
+  if (plan === 'premium') await server.setPremium(shop.email);
   await server.sql(
     `INSERT INTO pictures (business_id, id, type, bytes)
       SELECT $1, gen_random_uuid(), 'image/png', '' FROM generate_series(2, $2)`,
-    [shop.businessId, PICTURES_PER_BUSINESS],
+    [shop.businessId, PICTURE_ROOM[plan]],
   );
   const [last, bytes] = [randomUUID(), jpeg()];
   expect(await put(shop, last, bytes)).toMatch(/^200/);

@@ -35,7 +35,7 @@ let owner: TestUser;
 
 beforeAll(async () => {
   deployment = await startDeployment();
-  server = await deployment.startServer({ NODE_OPTIONS: '--max-old-space-size=512' });
+  server = await deployment.startServer({ NODE_OPTIONS: '--max-old-space-size=512', LOG_LEVEL: 'debug' });
   owner = await server.openShop();
   await deployment.sql(`UPDATE businesses SET premium_until = '2099-01-01'`);
 });
@@ -221,4 +221,12 @@ test('on SIGTERM it answers the push in hand, takes no more, and exits cleanly',
   expect(outcomes(await inHand)).toEqual(['ok']);
   expect(await server.exitCode).toBe(0);
   expect(await deployment.sql('SELECT FROM documents WHERE id = $1', [sold.data.id])).toHaveLength(1);
+});
+
+test('a signal sent to npm run server reaches the server', async () => {
+  const command = runCommand('npm', ['run', 'server'], deployment.settings);
+  onTestFinished(() => void command.process.kill('SIGTERM'));
+  await expect.poll(command.output, PATIENTLY).toContain('listening');
+  command.process.kill('SIGTERM');
+  expect(await command.exitCode).toBe(0);
 });

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import type { Session } from '@/core/protocol';
@@ -5,13 +8,14 @@ import { startMailCatcher } from '@/dev/mail-catcher';
 import {
   TEST_PASSWORD,
   TestApi,
+  TestUser,
   shopSettings,
   startTestServer,
   uniqueEmail,
   write,
   type TestServer,
-  type TestUser,
 } from '@/test/support/server';
+import { startDeployment } from '@/test/support/server-process';
 import { minutesAgo, outcomes, refusal, sale, times } from '@/test/support/server-writes';
 
 let server: TestServer;
@@ -103,6 +107,33 @@ describe('invitations', () => {
     expect(server.mails.find(({ to }) => to === email)?.text).toContain(
       '{{code}} $t(code.body) $& has invited',
     );
+  });
+
+  test('outlast a server that is killed while mailing them', async () => {
+    const silentSmtp = createServer((socket) => socket.resume().on('error', () => undefined)).listen(
+      0,
+      '127.0.0.1',
+    );
+    onTestFinished(() => void silentSmtp.close());
+    const email = uniqueEmail();
+    await mailQueueEmpties();
+
+    await server.restart(async () => {
+      const deployment = await startDeployment();
+      onTestFinished(deployment.close);
+      const SMTP_URL = `smtp://127.0.0.1:${(silentSmtp.address() as AddressInfo).port}`;
+      const doomed = await deployment.startServer({ DATABASE_URL: server.databaseUrl, SMTP_URL });
+      await Promise.all([
+        once(silentSmtp, 'connection'),
+        new TestUser(doomed, owner.session).invite({ email }),
+      ]);
+      doomed.process.kill('SIGKILL');
+      await server.sql(`UPDATE invitations SET mail_due_at = mail_due_at - interval '2 minutes'`);
+    });
+
+    const invited = await server.signUp();
+    await invited.join({ code: await server.invitationCode(email) });
+    expect(invited.businessId).toBe(owner.businessId);
   });
 
   test('outlast a mail outage and a restart', async () => {

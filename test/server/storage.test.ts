@@ -23,14 +23,18 @@ import {
   oneOfEach,
   payment,
   product,
+  refusal,
   returnOf,
+  sale,
   times,
   voidOf,
 } from '@/test/support/server-writes';
 
 let server: TestServer;
 // With one connection, any query that leaves its transaction for the pool would wait for ever.
-beforeAll(async () => void (server = await startTestServer({ settings: { poolSize: 1 } })));
+beforeAll(
+  async () => void (server = await startTestServer({ settings: { poolSize: 1, logLevel: 'silent' } })),
+);
 afterAll(() => server.close());
 
 const AWKWARD = `O'Neil "$1" \\n \\u0000 {a,b} NULL %s\t\u0001\u001f\n\u2028 ₦ 😀 عربى`;
@@ -100,7 +104,7 @@ test('every kind of record comes back exactly as the rules made it', async () =>
   await expectSameBooks();
 });
 
-test('random trading, cut into random batches, leaves the same books as the rules do in memory', async () => {
+test('random trading, in batches of many sizes, leaves the same books as the rules do in memory', async () => {
   const { owner, manager, push, expectSameBooks } = await shadowedShop();
   const step = fc.record({
     kind: fc.nat(9),
@@ -108,10 +112,8 @@ test('random trading, cut into random batches, leaves the same books as the rule
     cents: fc.integer({ min: 1, max: 30_000 }),
     day: fc.integer({ min: 10, max: 14 }),
   });
-  const batches = fc.sample(fc.noBias(fc.array(step, { minLength: 1, maxLength: 15 })), {
-    seed: 20,
-    numRuns: 80,
-  });
+  const steps = fc.sample(fc.noBias(step), { seed: 20, numRuns: 900 });
+  const batches = times(61, (turn) => steps.splice(0, turn === 40 ? 400 : 1 + (turn % 15)));
   const customers = times(4, () => customer());
   const rice = product({ trackStock: true, cost: '3' });
   await push(owner, [...customers, rice]);
@@ -139,6 +141,23 @@ test('random trading, cut into random batches, leaves the same books as the rule
   expect((await owner.pullAll()).documents.filter(({ voided }) => voided).length).toBeGreaterThan(5);
   await expectSameBooks();
 });
+
+test.each([0, 299])(
+  'a statement that fails at write %i of a long batch takes the whole batch with it',
+  async (place) => {
+    const owner = await server.openShop();
+    const { cursor } = await owner.pullAll();
+    const writes = times(300, (index) => sale({ tempNumber: index === place ? owner.businessId : 'K7QF' }));
+    await server.sql(
+      `ALTER TABLE documents ADD CONSTRAINT planted CHECK (temp_number <> '${owner.businessId}')`,
+    );
+    expect(refusal(await owner.push(writes))).toBe('500 server_error');
+    expect((await owner.pull(cursor)).body.cursor).toBe(cursor);
+
+    await server.sql('ALTER TABLE documents DROP CONSTRAINT planted');
+    expect((await owner.save(...writes)).at(-1)).toMatchObject({ number: 'RCT-0300' });
+  },
+);
 
 test('deleting a business deletes all of its rows, and no others', async () => {
   const [doomed, kept] = [await shadowedShop(), await shadowedShop()];
