@@ -18,6 +18,10 @@ const UNSENT_KEY = 'pictures';
 const PNG_FIRST_BYTE = 0x89;
 const TRANSFER_TIMEOUT_MS = 90_000;
 
+export function pictureTypeOf(bytes: Uint8Array): string {
+  return bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg';
+}
+
 export function pictureFilePrefix({ uid, businessId }: BooksOwner): string {
   return `${uid}.${businessId}.`;
 }
@@ -71,7 +75,7 @@ export class Pictures {
   }
 
   private async send(url: string, bytes: Uint8Array): Promise<void> {
-    const headers = { 'Content-Type': bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg' };
+    const headers = { 'Content-Type': pictureTypeOf(bytes) };
     const data = new Uint8Array(bytes).buffer;
     try {
       await this.settings.call({ method: 'PUT', url, data, headers, timeout: TRANSFER_TIMEOUT_MS });

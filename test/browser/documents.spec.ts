@@ -58,6 +58,9 @@ test('an invoice is shared offline as a PDF, an image and a message, all with th
   await phone.checkScreen('share-sheet');
   await phone.tap('Close');
 
+  await phone.tap(/Ada & Sons.*owes you/);
+  await expect(phone.page).toHaveURL(`/customers/${customerId}`);
+  await phone.tap('Back');
   await phone.tap('Record payment');
   await expect(phone.page).toHaveURL(`/pay?customerId=${customerId}&docId=${sale.id}`);
 });

@@ -39,7 +39,10 @@ test('a 2,000-line receipt draws only its first lines, and shares all of them', 
 });
 
 test('a refused sale gives its reason, and cannot be shared, paid, returned or voided', async () => {
-  await listAfterSelling(saleData([line('1', '5')], { tenders: cash('5') }), problem('discount_limit', { limit: 10 }));
+  await listAfterSelling(
+    saleData([line('1', '5')], { tenders: cash('5') }),
+    problem('discount_limit', { limit: 10 }),
+  );
   await press(/Your discount limit is 10%/);
 
   expect(await screen.findByText('REFUSED')).toBeOnTheScreen();

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isPayment } from '@/core/collections';
-import { signOf, unsigned } from '@/core/decimal';
+import { signOf } from '@/core/decimal';
 import { isDocumentEntry } from '@/core/entries';
 import { entryTitle } from '@/core/format/ledger-wording';
 import type { Customer, Fact } from '@/core/records';
-import { Avatar, Icon, ListRow, Notice, RowGroup, SectionHeading } from '@/src/components/ui';
+import { Icon, ListRow, Notice, RowGroup, SectionHeading } from '@/src/components/ui';
+import { useCustomerRow } from '@/src/features/customers/customer-row';
 import { useFormat } from '@/src/i18n';
 import { useHistory } from '@/src/providers';
 
@@ -17,29 +18,6 @@ import { documentRoute, paymentRoute } from './routes';
 /** One payment can settle hundreds of sales. The customer's ledger has them all. */
 const MOST_LINKS = 20;
 const CHEVRON = <Icon name="chevron-right" size={20} tone="soft" />;
-
-function CustomerLink({ customer: { id, name, balance } }: { customer: Customer }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const owes = signOf(balance) > 0;
-  const standing =
-    signOf(balance) === 0
-      ? { caption: t('common.settled') }
-      : ({
-          amount: format.money(unsigned(balance)),
-          caption: t(owes ? 'common.owesYou' : 'common.inCredit'),
-          tone: owes ? 'bad' : 'good',
-        } as const);
-  return (
-    <ListRow
-      {...standing}
-      title={name}
-      leading={<Avatar name={name} size={36} />}
-      trailing={CHEVRON}
-      onPress={() => router.push(`/customers/${id}`)}
-    />
-  );
-}
 
 /** An adjustment has no screen of its own, so its row opens nothing. */
 function EntryLink({ entry, amount }: LinkedEntry): ReactElement {
@@ -67,6 +45,7 @@ interface FactLinksProps {
 export function FactLinks({ fact, customer }: FactLinksProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const customerRow = useCustomerRow();
   const { data: links = [] } = useHistory((history) => linkedEntries(history, fact), [fact]);
   const waiting = isPayment(fact) && signOf(fact.unallocated) > 0 ? fact.unallocated : null;
 
@@ -80,7 +59,11 @@ export function FactLinks({ fact, customer }: FactLinksProps): ReactElement {
       ) : null}
       {customer && (
         <RowGroup>
-          <CustomerLink customer={customer} />
+          <ListRow
+            {...customerRow(customer)}
+            trailing={CHEVRON}
+            onPress={() => router.push(`/customers/${customer.id}`)}
+          />
         </RowGroup>
       )}
       {(links.length > 0 || waiting !== null) && (

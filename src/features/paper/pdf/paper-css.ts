@@ -30,8 +30,8 @@ header { justify-content: space-between; gap: 24pt }
 .title { max-width: 45%; text-align: end }
 .number { font-size: 11pt; font-weight: 600; color: var(--mark) }
 
-.about { gap: 28pt; margin: 22pt 0; justify-content: space-between }
-.party { flex: 1 }
+.about { flex-wrap: wrap; gap: 12pt 28pt; margin: 22pt 0; justify-content: space-between }
+.party { flex: 1; min-width: 110pt }
 .party b { font-size: 11.5pt }
 .facts { min-width: 160pt }
 dl div { justify-content: space-between; align-items: baseline; gap: 14pt }
@@ -56,7 +56,7 @@ th, .text { white-space: nowrap }
 .totals .strong, .totals .final { font-weight: 600 }
 .totals .strong dt, .totals .final dt { color: inherit }
 .totals .final { font-size: 12pt; padding: 8pt; margin: 5pt 0 }
-footer { margin-top: 22pt; padding-top: 10pt; border-top: .75pt solid var(--rule); text-align: center; color: var(--quiet) }
+footer { break-before: avoid; margin-top: 22pt; padding-top: 10pt; border-top: .75pt solid var(--rule); text-align: center; color: var(--quiet) }
 
 .stamp { font-weight: 600; letter-spacing: var(--tracking); white-space: nowrap; border: solid; border-radius: .25em }
 .stamp.paid { display: inline-block; margin: 6pt; padding: 1pt 10pt; font-size: 15pt; border-width: 1.75pt; color: ${stampInks.paid}; transform: rotate(-6deg) }

@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
 import { html, trustedHtml, type Html, type HtmlValue } from '@/core/format/html';
+import { pictureTypeOf } from '@/src/data/pictures';
 
 import { DESIGNS, scriptsIn, type Typeface } from '../designs';
 import type { Paper, PaperFigure, PaperTable } from '../paper';
@@ -13,8 +14,6 @@ export interface PaperAssets {
   /** A typeface's files as data URIs, by weight. */
   fontsOf: (typeface: Typeface) => Promise<{ weight: string; uri: string }[]>;
 }
-
-const PNG_FIRST_BYTE = 0x89;
 
 /** Each piece of text finds its own direction, and cannot reorder its neighbours. */
 const isolated = (text: string): Html => html`<bdi>${text}</bdi>`;
@@ -62,8 +61,7 @@ function tableOf({ heading, columns, rows }: PaperTable): Html {
 }
 
 function logoOf(bytes: Uint8Array): Html {
-  const type = bytes[0] === PNG_FIRST_BYTE ? 'png' : 'jpeg';
-  return html`<img alt="" src="data:image/${type};base64,${fromByteArray(bytes)}" />`;
+  return html`<img alt="" src="data:${pictureTypeOf(bytes)};base64,${fromByteArray(bytes)}" />`;
 }
 
 function bodyOf(paper: Paper, logo: Uint8Array | null): Html {
