@@ -18,6 +18,8 @@ export interface ListRowProps {
   amount?: string;
   /** The word under the amount. */
   caption?: string;
+  /** A second, smaller figure under the amount. Unlike `caption`, it shrinks and never breaks. */
+  subAmount?: string;
   /** Of the amount and its word. */
   tone?: Tone;
   captionTone?: Tone;
@@ -41,6 +43,7 @@ export function ListRow({
   badges,
   amount,
   caption,
+  subAmount,
   tone,
   captionTone = tone ?? 'soft',
   struck,
@@ -74,6 +77,11 @@ export function ListRow({
           {amount ? (
             <AmountText tone={tone} struck={struck}>
               {amount}
+            </AmountText>
+          ) : null}
+          {subAmount ? (
+            <AmountText variant="caption" tone={captionTone}>
+              {subAmount}
             </AmountText>
           ) : null}
           {caption ? (
