@@ -141,3 +141,29 @@ test('a refused payment is corrected under the same id', async ({ openShop, open
   await expect(phone.button('Correct it')).toBeHidden();
   await expect.poll(async () => (await shop.onServer()).payments).toMatchObject([{ id: refusedId, amount: '26.00' }]);
 });
+
+test('from Home a repayment takes 3 taps, in part or in full', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  await shop.addCustomer('Ada Obi', { owes: '70' });
+  await shop.addCustomer('Bola Ade');
+  const phone = await openPhone(shop.owner);
+
+  await phone.tap('Record payment');
+  await phone.checkScreen('pay-who');
+  await phone.tap(/^Ada Obi/);
+  await expect(phone.field('Amount')).toBeFocused();
+  await expect(phone.field('Amount')).toHaveJSProperty('selectionStart', 0);
+  await expect(phone.field('Amount')).toHaveJSProperty('selectionEnd', 2);
+  await phone.page.keyboard.type('25');
+  await phone.tap('Save $25 payment');
+  await expect.poll(() => balances(shop)).toContain('45.00');
+  expect(phone.taps).toBe(3);
+
+  await phone.tap('Done');
+  phone.taps = 0;
+  await phone.tap('Record payment');
+  await phone.tap(/^Ada Obi/);
+  await phone.tap('Save $45 payment');
+  await expect.poll(() => balances(shop)).toEqual(['0.00', '0.00']);
+  expect(phone.taps).toBe(3);
+});

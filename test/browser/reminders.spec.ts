@@ -96,3 +96,26 @@ test('a tap, from a cold start too, opens the ledger with a message to send', as
     { kind: 'text', text: expect.stringContaining('0123456789') },
   ]);
 });
+
+test("with notifications denied, a due reminder shows on Home, in the owner's wording", async ({ openShop, openPhone }) => {
+  const shop = await openShop({ premium: true, reminderMessage: 'Dear {name}, {amount} is waiting.' });
+  const { id: customerId } = await shop.addCustomer('Ada Obi', { owes: '70' });
+  await shop.add('reminder.save', { customerId, remindAt: inDays(-1), message: 'Promised yesterday' });
+  await shop.add('reminder.save', { customerId, remindAt: inDays(3), message: 'Ask again' });
+  const phone = await openPhone(shop.owner, { denied: ['notifications'] });
+  const due = phone.page.getByTestId('due-reminders');
+  await expect(due).toContainText('Ada ObiPromised yesterday$70');
+  await expect(due).not.toContainText('Ask again');
+  expect(await scheduled(phone)).toEqual([]);
+  await phone.checkScreen('home-reminders');
+
+  await phone.tap(/Promised yesterday/);
+  await expect(phone.field('Message')).toHaveValue('Dear Ada Obi, $70 is waiting.');
+  await phone.tap('Close');
+  await phone.tap('Turn on');
+  await expect.poll(async () => (await phone.outside()).shared).toMatchObject([{ kind: 'settings' }]);
+  await phone.checkScreen('ledger-notifications-off');
+  await phone.tap('Back');
+  await phone.tap('Mark the reminder for Ada Obi as done');
+  await expect(due).toBeHidden();
+});

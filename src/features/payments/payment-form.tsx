@@ -69,7 +69,7 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
       )}
       <RowGroup>
         <ListRow
-          {...rowOf(customer)}
+          {...rowOf(customer)} leading={null}
           trailing={<Icon name="chevron-down" size={20} tone="soft" />}
           onPress={() => setPicking(true)}
         />

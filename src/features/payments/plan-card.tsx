@@ -21,7 +21,7 @@ export function PlanCard({ debts, others, credit }: PaymentPlan): ReactElement {
             title={entryTitle(entry, t, format)}
             subtitle={format.day(entry.date)}
             amount={format.money(amount)}
-            caption={
+            subAmount={
               entry.open === NO_MONEY
                 ? t('payments.plan.cleared')
                 : t('payments.plan.left', { amount: format.money(entry.open) })

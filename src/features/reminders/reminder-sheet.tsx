@@ -75,7 +75,7 @@ export function ReminderSheet({ customer, reminder, onClose }: ReminderSheetProp
       <Bound form={form} name="day">
         {(control) => (
           <>
-            <ChoiceChips label={t('reminders.form.when')} options={quickDays} {...control} />
+            <ChoiceChips scroll label={t('reminders.form.when')} options={quickDays} {...control} />
             <DateField label={t('common.date')} earliest={today} {...control} />
           </>
         )}

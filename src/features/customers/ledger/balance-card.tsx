@@ -15,10 +15,7 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactElement 
 
   function roomUnder(limit: string): string {
     const room = subtractMoney(limit, balance);
-    const words = { amount: format.money(unsigned(room)) };
-    return signOf(room) < 0
-      ? t('customers.ledger.limitPassed', words)
-      : t('customers.ledger.limitLeft', words);
+    return signOf(room) < 0 ? t('customers.list.filter.overLimit') : t('customers.ledger.limitLeft', { amount: format.money(room) });
   }
 
   return (

@@ -41,7 +41,7 @@ export function EntryRow({ row, today, onPress }: EntryRowProps): ReactElement {
       }
       amount={format.signedMoney(amount)}
       tone={entry.voided ? 'soft' : signOf(amount) < 0 ? 'good' : 'ink'}
-      caption={
+      subAmount={
         signOf(balance) < 0
           ? t('customers.ledger.after.credit', after)
           : t('customers.ledger.after.owes', after)

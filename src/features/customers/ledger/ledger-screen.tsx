@@ -141,7 +141,7 @@ function Ledger({ customer, toRemind }: LedgerProps): ReactElement {
           {!customer.deleted && (
             <Button
               variant="secondary"
-              label={t('customers.ledger.giveCredit')}
+              label={t('customers.ledger.addDebt')}
               onPress={() => router.push(`/quick?customerId=${id}`)}
             />
           )}
