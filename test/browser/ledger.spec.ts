@@ -97,6 +97,11 @@ test('running balances are right while old history is still arriving', async ({ 
   release();
   await expect(phone.text(/^Older entries are still arriving/)).toBeHidden({ timeout: 30_000 });
   await expect(newest).toContainText('$1,507 in credit');
+
+  // Only the rows in view are drawn, also once another screen covers them.
+  await phone.tap('Record payment');
+  await phone.field('Amount').fill('1');
+  await expect(phone.page.getByTestId('payment-plan')).toBeVisible();
   expect(await phone.page.getByTestId('ledger-row').count()).toBeLessThan(50);
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 });

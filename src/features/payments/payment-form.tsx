@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NO_MONEY, signOf, unsigned, type Decimal } from '@/core/decimal';
@@ -9,7 +9,7 @@ import { CustomerPicker } from '@/src/features/customers/customer-picker';
 import { useCustomerRow } from '@/src/features/customers/customer-row';
 import { useMark } from '@/src/features/sync';
 import { problemText, useFormat } from '@/src/i18n';
-import { useMay, useToday } from '@/src/providers';
+import { useLatest, useMay, useToday } from '@/src/providers';
 
 import { PlanCard } from './plan-card';
 import { usePaymentForm, type PaymentStart } from './use-payment-form';
@@ -29,6 +29,10 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
   const mark = useMark(corrected?.id ?? '');
   const { form, customer, amount, balanceAfter, date, plan, writtenOff, suggestFor, save } =
     usePaymentForm(start);
+
+  // Focus selects the suggested amount, so digits replace it. In a browser `autoFocus` selects nothing.
+  const focusAmount = useLatest(() => form.focus('amount'));
+  useEffect(() => focusAmount(), [focusAmount]);
 
   function outcomeOf(balance: Decimal): string {
     if (signOf(balance) === 0) return t('payments.after.settled');
@@ -80,7 +84,6 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
         label={t('common.amount')}
         hint={balanceAfter && outcomeOf(balanceAfter)}
         large
-        autoFocus
       />
       {writtenOff !== NO_MONEY && undoOffer}
       <Bound form={form} name="method">

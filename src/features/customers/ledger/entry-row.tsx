@@ -10,6 +10,9 @@ import { joinDetails } from '@/src/features/paper/paper';
 import { MarkedRow } from '@/src/features/sync';
 import { useFormat } from '@/src/i18n';
 
+/** Beside a longer balance, the word would shrink the digits until they could not be read. */
+const LONGEST_WITH_WORDS = 12;
+
 interface EntryRowProps {
   row: LedgerRow;
   today: Day;
@@ -27,6 +30,7 @@ export function EntryRow({ row, today, onPress }: EntryRowProps): ReactElement {
   const isIdleDueDate = dueDate && (!isOpen || dueDate === entry.date);
   const day = row.date.slice(0, 4) === today.slice(0, 4) ? format.shortDay(row.date) : format.day(row.date);
   const after = { amount: format.money(unsigned(balance)) };
+  const inWords = signOf(balance) < 0 ? t('customers.ledger.after.credit', after) : t('customers.ledger.after.owes', after);
 
   return (
     <MarkedRow
@@ -41,11 +45,7 @@ export function EntryRow({ row, today, onPress }: EntryRowProps): ReactElement {
       }
       amount={format.signedMoney(amount)}
       tone={entry.voided ? 'soft' : signOf(amount) < 0 ? 'good' : 'ink'}
-      subAmount={
-        signOf(balance) < 0
-          ? t('customers.ledger.after.credit', after)
-          : t('customers.ledger.after.owes', after)
-      }
+      subAmount={after.amount.length > LONGEST_WITH_WORDS ? format.money(balance) : inWords}
       captionTone="soft"
       onPress={onPress}
     />
