@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/core/records';
@@ -22,13 +22,21 @@ interface CustomerPickerProps {
   /** Offers "Walk-in customer" while one is selected. Called after `onClose`. */
   onClear?: () => void;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 export function CustomerPicker({ visible = true, ...picker }: CustomerPickerProps): ReactElement | null {
   return visible ? <OpenPicker {...picker} /> : null;
 }
 
-function OpenPicker({ title, selectedId, onPick, onClear, onClose }: CustomerPickerProps): ReactElement {
+function OpenPicker({
+  title,
+  selectedId,
+  onPick,
+  onClear,
+  onClose,
+  children,
+}: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const rowOf = useCustomerRow();
   const table = useBooksState((state) => state.customers);
@@ -68,6 +76,8 @@ function OpenPicker({ title, selectedId, onPick, onClear, onClose }: CustomerPic
       header={header}
       onPick={onPick}
       onClose={onClose}
-    />
+    >
+      {children}
+    </PickerSheet>
   );
 }

@@ -9,6 +9,7 @@ import { corner, lift, size, space, themedStyles, useTheme } from '@/src/theme';
 
 import type { Bill } from './cart/bill';
 import { countItems, isPaymentUntouched, type Cart } from './cart/cart';
+import { DoubleTapShield } from './double-tap-shield';
 import { useCharge } from './use-charge';
 import type { Till } from './use-ring-up';
 
@@ -77,6 +78,7 @@ export function CartBar({ cart, bill, till, onCheckout }: CartBarProps): ReactEl
         </AmountText>
       </Tappable>
       {picker}
+      <DoubleTapShield />
     </View>
   );
 }

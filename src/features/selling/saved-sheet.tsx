@@ -12,6 +12,7 @@ import type { Paper } from '@/src/features/paper/paper';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
 import { useFormat } from '@/src/i18n';
 
+import { DoubleTapShield } from './double-tap-shield';
 import { useBuyer } from './use-bill';
 import type { SavedParams } from './use-ring-up';
 
@@ -56,6 +57,7 @@ export function SavedSheet({ document, paper }: SavedSheetProps): ReactElement |
             label={t('selling.saved.next')}
             onPress={() => router.replace(params.next === 'quick' ? '/quick' : '/sell')}
           />
+          <DoubleTapShield />
         </>
       }
     >

@@ -8,6 +8,7 @@ import { useFormat } from '@/src/i18n';
 
 import { passesCreditLimit, type Bill } from './cart/bill';
 import { onCredit, type Cart } from './cart/cart';
+import { DoubleTapShield } from './double-tap-shield';
 import { useBuyer } from './use-bill';
 import type { Till } from './use-ring-up';
 import { creditWarning } from './wording';
@@ -42,7 +43,9 @@ export function useCharge(cart: Cart, bill: Bill, { ringUp }: Till): Charge {
         title={t('selling.customer.chargeTo', { amount: format.money(bill.total, bill.currency) })}
         onPick={(customer) => void chargeTo(customer)}
         onClose={() => setPicking(false)}
-      />
+      >
+        <DoubleTapShield />
+      </CustomerPicker>
     ),
   };
 }

@@ -9,6 +9,7 @@ import { useFormat } from '@/src/i18n';
 
 import type { Bill } from '../cart/bill';
 import type { Cart } from '../cart/cart';
+import { DoubleTapShield } from '../double-tap-shield';
 import { saveLabel } from '../wording';
 
 interface CheckoutFooterProps {
@@ -46,6 +47,7 @@ export function CheckoutFooter({ cart, bill, onSave, onPark }: CheckoutFooterPro
         )}
         <Button label={saveLabel(bill, t, format)} onPress={onSave} style={styles.main} />
       </Row>
+      <DoubleTapShield />
     </>
   );
 }

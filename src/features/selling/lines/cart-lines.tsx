@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, RowGroup } from '@/src/components/ui';
+import { useWideScreen } from '@/src/hooks';
 
 import type { Cart, CartLine, ChangeCart } from '../cart/cart';
 import { EditLineSheet } from './edit-line-sheet';
@@ -14,13 +16,17 @@ interface CartLinesProps {
 
 const FIRST_LINES = 3;
 const MORE_LINES = 50;
+/** A phone shorter than this has room above the payment for one row. */
+const TALL_FROM = 780;
 
 /** A long sale shows its latest lines and folds the rest, so that the payment stays within reach. */
 export function CartLines({ cart, change }: CartLinesProps): ReactElement {
   const { t } = useTranslation();
-  const [room, setRoom] = useState(FIRST_LINES);
+  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const [room, setRoom] = useState(useWideScreen() || isTall ? FIRST_LINES : 0);
   const [edited, setEdited] = useState<CartLine | null>(null);
   const folded = cart.lines.length > room + 1 ? cart.lines.length - room : 0;
+  const count = Math.min(folded, MORE_LINES);
 
   return (
     <>
@@ -29,7 +35,7 @@ export function CartLines({ cart, change }: CartLinesProps): ReactElement {
           <Button
             variant="quiet"
             icon="unfold-more-horizontal"
-            label={t('selling.line.more', { count: Math.min(folded, MORE_LINES) })}
+            label={room > 0 ? t('selling.line.more', { count }) : t('selling.line.all')}
             onPress={() => setRoom(room + MORE_LINES)}
           />
         )}

@@ -13,6 +13,7 @@ import { space } from '@/src/theme';
 
 import { emptyCart, onCredit, setCustomer, type ChangeCart } from '../cart/cart';
 import { CustomerChips } from '../checkout/customer-chips';
+import { DoubleTapShield } from '../double-tap-shield';
 import { useBill, useBuyer } from '../use-bill';
 import { useCharge } from '../use-charge';
 import { useRingUp } from '../use-ring-up';
@@ -67,23 +68,26 @@ function QuickForm({ draftName, sale, onChange }: QuickFormProps): ReactElement 
         </View>
       }
       footer={
-        <ButtonRow>
-          <Button
-            variant={buyer ? 'primary' : 'secondary'}
-            label={
-              buyer ? t('selling.save.charge', { amount: format.money(bill.total) }) : t('selling.credit')
-            }
-            disabled={isBlank}
-            // A chosen customer's credit limit is already on the screen, so nothing is left to ask.
-            onPress={buyer ? () => till.ringUp(onCredit(cart, buyer.id)) : charge}
-          />
-          <Button
-            variant={buyer ? 'secondary' : 'primary'}
-            label={saveLabel(bill, t, format)}
-            disabled={isBlank}
-            onPress={() => till.ringUp(cart)}
-          />
-        </ButtonRow>
+        <>
+          <ButtonRow>
+            <Button
+              variant={buyer ? 'primary' : 'secondary'}
+              label={
+                buyer ? t('selling.save.charge', { amount: format.money(bill.total) }) : t('selling.credit')
+              }
+              disabled={isBlank}
+              // A chosen customer's credit limit is already on the screen, so nothing is left to ask.
+              onPress={buyer ? () => till.ringUp(onCredit(cart, buyer.id)) : charge}
+            />
+            <Button
+              variant={buyer ? 'secondary' : 'primary'}
+              label={saveLabel(bill, t, format)}
+              disabled={isBlank}
+              onPress={() => till.ringUp(cart)}
+            />
+          </ButtonRow>
+          <DoubleTapShield />
+        </>
       }
     >
       <Column gap={0} style={styles.body}>
