@@ -12,6 +12,7 @@ import { ensureDatabase, runSql } from './database';
 import { spawnExpo } from './expo';
 import { INBOX_PATH, inboxRoute } from './inbox-route';
 import { startMailCatcher, type CaughtMail } from './mail-catcher';
+import { OPENID_CLIENTS } from './openid-stand-in';
 import { closePdfPrinter } from './pdf-route';
 import { seedSampleShops } from './sample-shop';
 import { SAMPLE_LOGINS } from './sample-shop/logins';
@@ -73,6 +74,8 @@ Test logins, all with the password ${owner.password}:
 
   Premium shop   ${owner.email}, ${manager.email}, ${cashier.email}
   Free shop      ${free.email}
+
+The Apple and Google buttons lead to a local stand-in, which takes any address.
 `);
 }
 
@@ -107,7 +110,7 @@ async function run(closers: (() => Promise<void>)[], stop: AbortSignal): Promise
   });
   // Metro serves the browser's pages from another port.
   const options = devServerOptions(cors({ maxAge: 3_600 }), inboxRoute(mail.mails));
-  const server = await startServer({ ...options, settings });
+  const server = await startServer({ ...options, settings: { ...settings, ...OPENID_CLIENTS } });
   closers.push(server.close);
 
   isSeeding = !(await hasSampleShop(databaseUrl));

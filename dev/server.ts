@@ -8,10 +8,9 @@ import type { ServerOptions } from '@/server/start';
 
 import { decoderRoute } from './decoder-route';
 import { ROOT } from './expo';
+import { SIGN_IN_LANDING, openIdOptions, openIdRoute } from './openid-stand-in';
 import { pdfRoute } from './pdf-route';
 import { purchaseVerifier } from './stand-ins/purchase-verifier';
-
-const SIGN_IN_LANDING = 'oauth';
 
 /** The first segment of each of the app's routes. */
 function appSections(): Set<string> {
@@ -34,5 +33,9 @@ export function webAppRoute(folder: string): Router {
 }
 
 export function devServerOptions(...handlers: RequestHandler[]): Omit<ServerOptions, 'settings'> {
-  return { purchases: purchaseVerifier, mount: (app) => app.use(...handlers, pdfRoute, decoderRoute) };
+  return {
+    purchases: purchaseVerifier,
+    identity: openIdOptions,
+    mount: (app) => app.use(...handlers, pdfRoute, decoderRoute, openIdRoute),
+  };
 }

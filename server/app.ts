@@ -7,9 +7,11 @@ import { accountRoutes } from './accounts/routes';
 import type { Context } from './context';
 import { compressReplies } from './http/bodies';
 import { answerErrors } from './http/errors';
+import { identityRoutes } from './identity/routes';
 import { logRequests } from './log';
 import { pictureRoutes } from './pictures/routes';
 import { premiumRoutes } from './premium/routes';
+import { safetyRoutes } from './safety/routes';
 import { syncRoutes } from './sync/routes';
 
 export function createApp(context: Context, mount?: (app: Express) => void): Express {
@@ -33,6 +35,8 @@ export function createApp(context: Context, mount?: (app: Express) => void): Exp
   });
   app.use(syncRoutes(context));
   app.use(accountRoutes(context));
+  app.use(identityRoutes(context));
+  app.use(safetyRoutes(context));
   app.use(premiumRoutes(context));
   app.use(pictureRoutes(context));
 

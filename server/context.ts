@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { RateLimits } from './accounts/rate-limits';
 import type { Chore } from './chore';
 import type { Database } from './db/database';
+import type { IdentityOptions, Providers } from './identity/providers';
 import type { Mailer } from './mailer';
 import type { PurchaseVerifier } from './premium/routes';
 import type { Settings } from './settings';
@@ -16,5 +17,8 @@ export interface Context {
   mailer: Mailer;
   limits: RateLimits;
   invitationMail: Chore;
+  revocations: Chore;
+  providers: Providers;
+  identity?: IdentityOptions;
   purchases?: PurchaseVerifier;
 }

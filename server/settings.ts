@@ -1,3 +1,4 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { isIP } from 'node:net';
 
 import { z } from 'zod';
@@ -6,6 +7,19 @@ import { z } from 'zod';
 export class SetupError extends Error {}
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+export interface GoogleClient {
+  clientId: string;
+  clientSecret: string;
+}
+
+export interface AppleClient {
+  /** The Services ID. */
+  clientId: string;
+  teamId: string;
+  keyId: string;
+  privateKey: KeyObject;
+}
 
 export interface Settings {
   databaseUrl: string;
@@ -19,6 +33,8 @@ export interface Settings {
   trustProxy?: number;
   poolSize?: number;
   logLevel?: (typeof LOG_LEVELS)[number];
+  google?: GoogleClient;
+  apple?: AppleClient;
 }
 
 function address(...schemes: string[]): z.ZodString {
@@ -49,6 +65,29 @@ const ENVIRONMENT = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).optional(),
 });
 
+/** Many hosts keep a setting on one line, so `\n` may stand for a line break. */
+function signingKey(pem: string): KeyObject | null {
+  try {
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    return key.asymmetricKeyDetails?.namedCurve === 'prime256v1' ? key : null;
+  } catch {
+    return null;
+  }
+}
+
+const appleId = z.string().regex(/^[A-Z0-9]{10}$/, 'must be ten capital letters and digits');
+
+const GOOGLE = z.object({ GOOGLE_CLIENT_ID: z.string(), GOOGLE_CLIENT_SECRET: z.string() });
+const APPLE = z.object({
+  APPLE_CLIENT_ID: z.string(),
+  APPLE_TEAM_ID: appleId,
+  APPLE_KEY_ID: appleId,
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .transform(signingKey)
+    .pipe(z.custom<KeyObject>(Boolean, 'must be the text of the .p8 key file from Apple')),
+});
+
 type Environment = Record<string, string | undefined>;
 
 /** Names every missing or bad setting, and never its value, which may hold a password. */
@@ -67,8 +106,27 @@ export function readDatabaseUrl(environment: Environment): string {
   return readEnvironment(ENVIRONMENT.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
+function readGoogle(environment: Environment): GoogleClient {
+  const values = readEnvironment(GOOGLE, environment);
+  return { clientId: values.GOOGLE_CLIENT_ID, clientSecret: values.GOOGLE_CLIENT_SECRET };
+}
+
+function readApple(environment: Environment): AppleClient {
+  const values = readEnvironment(APPLE, environment);
+  return {
+    clientId: values.APPLE_CLIENT_ID,
+    teamId: values.APPLE_TEAM_ID,
+    keyId: values.APPLE_KEY_ID,
+    privateKey: values.APPLE_PRIVATE_KEY,
+  };
+}
+
 export function readSettings(environment: Environment): Settings {
-  const values = readEnvironment(ENVIRONMENT, environment);
+  // One setting of a provider asks for all of them. They are checked with the rest, to name every fault at once.
+  const [google, apple] = [GOOGLE, APPLE].map(({ shape }): object | undefined =>
+    Object.keys(shape).some((name) => environment[name]) ? shape : undefined,
+  );
+  const values = readEnvironment(ENVIRONMENT.extend({ ...google, ...apple }), environment);
   return {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
@@ -79,6 +137,8 @@ export function readSettings(environment: Environment): Settings {
     trustProxy: values.TRUST_PROXY,
     poolSize: values.DATABASE_POOL_SIZE,
     logLevel: values.LOG_LEVEL,
+    google: google && readGoogle(environment),
+    apple: apple && readApple(environment),
   };
 }
 

@@ -7,6 +7,8 @@ import { startChore } from './chore';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { listen } from './http/listen';
+import { createProviders, type IdentityOptions } from './identity/providers';
+import { revokeNextToken } from './identity/revocations';
 import { createLog } from './log';
 import { createMailer } from './mailer';
 import type { PurchaseVerifier } from './premium/routes';
@@ -22,6 +24,8 @@ export interface ServerOptions {
   settings: Settings;
   /** Without one, plans are not on sale. */
   purchases?: PurchaseVerifier;
+  /** Without it, Apple and Google are the real ones, and their sign-in leads only to the app. */
+  identity?: IdentityOptions;
   /** Adds an entry's own middleware and routes, ahead of the API and its headers. */
   mount?: (app: Express) => void;
 }
@@ -32,7 +36,12 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export async function startServer({ settings, purchases, mount }: ServerOptions): Promise<RunningServer> {
+export async function startServer({
+  settings,
+  purchases,
+  identity,
+  mount,
+}: ServerOptions): Promise<RunningServer> {
   const log = createLog(settings.logLevel);
   const closers: (() => Promise<void> | void)[] = [];
   async function close(): Promise<void> {
@@ -52,7 +61,21 @@ export async function startServer({ settings, purchases, mount }: ServerOptions)
     const listener = await listen(settings);
     closers.push(listener.close);
     const publicUrl = (settings.publicUrl ?? listener.url).replace(/\/+$/, '');
-    const services = { db, log, mailer, invitationMail, purchases, limits: new RateLimits(db) };
+    const providers = createProviders(settings, publicUrl, identity);
+    const revocations = startChore(log, SWEEP_MS, () => revokeNextToken(db, providers));
+    closers.push(revocations.stop);
+
+    const services = {
+      db,
+      log,
+      mailer,
+      invitationMail,
+      revocations,
+      providers,
+      identity,
+      purchases,
+      limits: new RateLimits(db),
+    };
     listener.serve(createApp({ ...services, settings: { ...settings, publicUrl } }, mount));
 
     log.info({ url: listener.url }, 'listening');

@@ -13,14 +13,19 @@ import { hashSecret, matchesSecret } from './secrets';
 const TRIES = 5;
 
 /** A new code takes the place of the address's last one. */
-export async function mailCode(context: Context, email: string, language?: string | null): Promise<void> {
+export async function mailCode(
+  context: Context,
+  email: string,
+  language?: string | null,
+  kind: 'code' | 'deletion' = 'code',
+): Promise<void> {
   const { db, limits, log, mailer } = context;
   await limits.spend('mailedCodes', email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const expiresAt = new Date(Date.now() + CODE_MINUTES * 60_000);
   await db.models.codes.upsert({ email, codeHash: await hashSecret(code), tries: 0, expiresAt });
   try {
-    await mailer.send({ kind: 'code', to: email, language, params: { code, minutes: CODE_MINUTES } });
+    await mailer.send({ kind, to: email, language, params: { code, minutes: CODE_MINUTES } });
   } catch (error) {
     log.warn({ error }, 'a code was not mailed');
     refuse(isRefusedAddress(error) ? 'bad_email' : 'mail_failed');

@@ -7,11 +7,11 @@ import {
   setPasswordSchema,
   signInSchema,
 } from '@/core/account';
-import { refuse } from '@/core/errors';
 import { parseInput } from '@/core/fields';
 
 import type { Context } from '../context';
 import { smallJson } from '../http/bodies';
+import { signInWithProvider } from '../identity/sign-in';
 import { join } from '../staff/join';
 import { callerOf, signedIn } from './caller';
 import { mailCode } from './codes';
@@ -23,8 +23,8 @@ export function accountRoutes(context: Context): Router {
   const router = Router();
 
   router.post('/auth/code', limits.byAddress, smallJson, async (request, response) => {
-    const { email, language } = parseInput(codeRequestSchema, request.body);
-    await mailCode(context, email, language);
+    const { email, language, purpose } = parseInput(codeRequestSchema, request.body);
+    await mailCode(context, email, language, purpose ?? 'code');
     response.status(202).json({});
   });
 
@@ -35,8 +35,9 @@ export function accountRoutes(context: Context): Router {
 
   router.post('/auth/session', limits.byAddress, smallJson, async (request, response) => {
     const body = parseInput(signInSchema, request.body);
-    if (body.provider !== 'email') refuse('provider_off');
-    response.json(await sessionFrom(db, await signInWithPassword(context, body)));
+    const grant =
+      body.provider === 'email' ? signInWithPassword(context, body) : signInWithProvider(context, body);
+    response.json(await sessionFrom(db, await grant));
   });
 
   router.post('/auth/refresh', limits.byAddress, smallJson, async (request, response) => {

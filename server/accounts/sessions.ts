@@ -29,11 +29,28 @@ async function issueTokens(db: Database, sessionId: string, transaction: Transac
 /** Signs a phone in. */
 export async function openSession(
   db: Database,
-  { uid, deviceName }: { uid: string; deviceName?: string | null },
+  { deviceName, ...session }: { id?: string; uid: string; deviceName?: string | null },
   transaction: Transaction,
 ): Promise<Grant> {
-  const { id } = await db.models.sessions.create({ uid, deviceName: deviceName || null }, { transaction });
+  const { id } = await db.models.sessions.create(
+    { ...session, deviceName: deviceName || null },
+    { transaction },
+  );
   return issueTokens(db, id, transaction);
+}
+
+/**
+ * For a new password: ends every session but the one named. Whoever once saw a mailed code may have linked
+ * their own Apple or Google account with it, so such links must be proved again.
+ */
+export async function shutOutOthers(
+  db: Database,
+  { uid, sessionId }: { uid: string; sessionId?: string },
+  transaction: Transaction,
+): Promise<void> {
+  const others = sessionId ? { id: { [Op.ne]: sessionId } } : {};
+  await db.models.identities.destroy({ where: { uid, vouched: false }, transaction });
+  await db.models.sessions.destroy({ where: { uid, ...others }, transaction });
 }
 
 /** More tokens for a phone that is signed in. Those that it has go on working. */

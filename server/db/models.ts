@@ -1,6 +1,7 @@
 import { DataTypes, type Model, type ModelStatic, type Optional, type Sequelize } from 'sequelize';
 
 import { defineBookModels, type BookModels } from '../books/models';
+import { defineIdentityModels, type IdentityModels } from '../identity/models';
 
 /** `Given` names the columns that fill themselves in. */
 type Table<Row extends object, Given extends keyof Row = never> = ModelStatic<
@@ -48,7 +49,7 @@ interface PictureRow {
   bytes: Buffer;
 }
 
-export interface Models extends BookModels {
+export interface Models extends BookModels, IdentityModels {
   users: Table<UserRow, 'id' | 'createdAt'>;
   sessions: Table<SessionRow, 'id' | 'createdAt' | 'lastSeenAt'>;
   tokens: Table<TokenRow, 'id'>;
@@ -61,6 +62,7 @@ export function defineModels(sequelize: Sequelize): Models {
   const { BIGINT, BLOB, DATE, INTEGER, NOW, TEXT, UUID, UUIDV4 } = DataTypes;
   return {
     ...defineBookModels(sequelize),
+    ...defineIdentityModels(sequelize),
     users: sequelize.define('users', {
       id: { type: UUID, primaryKey: true, defaultValue: UUIDV4 },
       email: TEXT,

@@ -5,6 +5,7 @@ import express, { type Response } from 'express';
 
 /** The body of every call but a push or a picture. */
 export const smallJson = express.json({ limit: '64kb' });
+export const smallForm = express.urlencoded({ limit: '64kb' });
 
 /** A shorter reply is not worth compressing, and a longer one would hold up other calls meanwhile. */
 const ZIPPED_AT_ONCE = { from: 1024, to: 16 * 1024 };

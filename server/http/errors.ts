@@ -11,6 +11,10 @@ const STATUSES: Partial<Record<ErrorCode, number>> = {
   wrong_password: 401,
   wrong_code: 401,
   provider_off: 401,
+  provider_failed: 401,
+  email_unproven: 403,
+  password_not_confirmed: 403,
+  code_not_confirmed: 403,
   no_business: 403,
   not_allowed: 403,
   member_disabled: 403,
@@ -33,6 +37,10 @@ const STATUSES: Partial<Record<ErrorCode, number>> = {
   unavailable: 503,
 };
 
+export function statusOf(code: ErrorCode): number {
+  return STATUSES[code] ?? 400;
+}
+
 function sizeName(bytes: number): string {
   return bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} KB`;
 }
@@ -49,7 +57,7 @@ function problemFor(error: unknown): Problem {
 export function answerErrors(log: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const reason = problemFor(error);
-    const status = STATUSES[reason.code] ?? 400;
+    const status = statusOf(reason.code);
     if (status >= 500) log[status === 500 ? 'error' : 'warn']({ error }, reason.code);
     if (response.headersSent) response.destroy();
     else response.status(status).json({ error: reason });

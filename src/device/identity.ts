@@ -2,8 +2,9 @@ import { AuthRequest, type AuthSessionResult, CodeChallengeMethod } from 'expo-a
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
+import { IDENTITY_REDIRECT } from '@/core/account';
 import { refuse } from '@/core/errors';
-import { type Identity, IDENTITY_REDIRECT, isIdentityRedirect } from '@/src/services/identity';
+import { type Identity, isIdentityRedirect } from '@/src/services/identity';
 
 import { refusing } from './refusing';
 

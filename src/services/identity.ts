@@ -1,4 +1,4 @@
-export type IdentityProvider = 'apple' | 'google';
+import { IDENTITY_REDIRECT, type IdentityProvider } from '@/core/account';
 
 /** What the server trades for the provider's identity token. */
 export interface IdentityGrant {
@@ -11,9 +11,6 @@ export interface Identity {
   /** Null on cancel. Refuses with `provider_failed`. */
   signIn(provider: IdentityProvider): Promise<IdentityGrant | null>;
 }
-
-/** Where the server's relay sends the phone back to. */
-export const IDENTITY_REDIRECT = 'tillslate://oauth';
 
 export function isIdentityRedirect(url: string): boolean {
   return url.replace(/\/?([?#].*)?$/, '') === IDENTITY_REDIRECT;

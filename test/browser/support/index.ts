@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { OPENID_CLIENTS } from '@/dev/openid-stand-in';
 import { closePdfPrinter } from '@/dev/pdf-route';
 import { seedSampleShops } from '@/dev/sample-shop';
 import { devServerOptions, webAppRoute } from '@/dev/server';
@@ -20,7 +21,7 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  /** Override it with `test.extend` to start the server with more, such as sign-in providers. */
+  /** Override it with `test.extend` to start the server with other settings. */
   serverSettings: TestServerOptions['settings'];
   server: TestServer;
   /** The logins of the sample shops. A worker's tests share them, so look and change nothing. */
@@ -28,7 +29,7 @@ interface WorkerFixtures {
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
-  serverSettings: [{}, { scope: 'worker' }],
+  serverSettings: [OPENID_CLIENTS, { scope: 'worker' }],
 
   server: [
     async ({ serverSettings: settings }, provide) => {

@@ -1,0 +1,74 @@
+import { Router, type Request } from 'express';
+import helmet from 'helmet';
+import { z } from 'zod';
+
+import { accountField } from '@/core/account';
+import { Refusal, refuse } from '@/core/errors';
+import { field, parseInput } from '@/core/fields';
+
+import { mailCode, redeemCode } from '../accounts/codes';
+import { hashToken } from '../accounts/secrets';
+import type { Context } from '../context';
+import { smallForm } from '../http/bodies';
+import { statusOf } from '../http/errors';
+import { deleteAccount } from './deletion';
+import { STYLE, WORDINGS, deletionPage, type DeletionStep } from './deletion-page';
+
+const PATH = '/delete-account';
+
+const formSchema = z.object({ email: z.string(), code: z.string().optional(), sure: z.string().optional() });
+
+const pageHeaders = helmet.contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: "'none'",
+    styleSrc: `'sha256-${hashToken(STYLE).toString('base64')}'`,
+    formAction: "'self'",
+    frameAncestors: "'none'",
+  },
+});
+
+function languageOf(request: Request): string {
+  return request.acceptsLanguages(Object.keys(WORDINGS)) || 'en';
+}
+
+/** Whether the address has an account is told only to someone who has read its mail. */
+async function advance(
+  context: Context,
+  form: z.output<typeof formSchema>,
+  language: string,
+): Promise<DeletionStep['name']> {
+  const email = parseInput(field.email, form.email);
+  if (form.code === undefined) {
+    await mailCode(context, email, language, 'deletion');
+    return 'code';
+  }
+  if (!form.sure) refuse('required');
+  const user = await redeemCode(
+    context,
+    { email, code: parseInput(accountField.code, form.code) },
+    (transaction) => context.db.models.users.findOne({ where: { email }, transaction }),
+  );
+  if (user) await deleteAccount(context, user.id);
+  return user ? 'deleted' : 'noAccount';
+}
+
+export function deletionPageRoutes(context: Context): Router {
+  return Router()
+    .get(PATH, pageHeaders, (request, response) => {
+      response.send(deletionPage({ name: 'address', email: '' }, languageOf(request)));
+    })
+    .post(PATH, pageHeaders, context.limits.byAddress, smallForm, async (request, response) => {
+      const language = languageOf(request);
+      const form = parseInput(formSchema, request.body);
+      const { email } = form;
+      try {
+        response.send(deletionPage({ name: await advance(context, form, language), email }, language));
+      } catch (thrown) {
+        if (!(thrown instanceof Refusal)) throw thrown;
+        const error = thrown.problem.code;
+        const name = form.code === undefined ? 'address' : 'code';
+        response.status(statusOf(error)).send(deletionPage({ name, email, error }, language));
+      }
+    });
+}
