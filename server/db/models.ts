@@ -4,7 +4,7 @@ import { defineBookModels, type BookModels } from '../books/models';
 import { defineIdentityModels, type IdentityModels } from '../identity/models';
 
 /** `Given` names the columns that fill themselves in. */
-type Table<Row extends object, Given extends keyof Row = never> = ModelStatic<
+export type Table<Row extends object, Given extends keyof Row = never> = ModelStatic<
   Model<Row, Optional<Row, Given>> & Row
 >;
 

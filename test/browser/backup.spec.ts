@@ -78,7 +78,9 @@ test('a refused sale holds up nothing, and goes through when tried again after t
   expect(await totalsOn(shop)).toEqual(['40.00', '80.00']);
 });
 
-test('a refused sale is corrected in its own form, and saved once', async ({ overLimit: { shop, phone } }) => {
+test('a refused sale is corrected in its own form, and saved once', async ({
+  overLimit: { shop, phone },
+}) => {
   await reconnectInBackup(phone);
   await phone.tap(/limit is 10%/);
   await phone.tap('Correct it');
@@ -91,7 +93,9 @@ test('a refused sale is corrected in its own form, and saved once', async ({ ove
   await expect(phone.text(/Nothing is waiting/)).toBeVisible();
 });
 
-test('discarding a refused sale asks first, and says what is lost', async ({ overLimit: { shop, phone } }) => {
+test('discarding a refused sale asks first, and says what is lost', async ({
+  overLimit: { shop, phone },
+}) => {
   await reconnectInBackup(phone);
   await phone.tap(/limit is 10%/);
   await phone.tap('Discard');
@@ -119,7 +123,11 @@ test('a return that another phone overtook reopens with what can still be return
   await phone.tap('One more: Soap');
   await phone.tap('Return and hand back $10');
   await expect(phone.page).not.toHaveURL(/return/);
-  await shop.add('return.create', { refDocId: sale.id, lines: [{ index: 0, qty: '2' }], refundMethod: 'cash' });
+  await shop.add('return.create', {
+    refDocId: sale.id,
+    lines: [{ index: 0, qty: '2' }],
+    refundMethod: 'cash',
+  });
 
   await reconnectInBackup(phone);
   await phone.tap(/Only 1 of Soap/);
@@ -183,7 +191,7 @@ test('a storage failure says "not saved" and keeps the form', async ({ openShop,
   await expect.poll(() => shop.onServer()).toMatchObject({ businesses: [{ address: '1 Market Road' }] });
 });
 
-test("Backup tells of a wrong clock", async ({ openShop, openPhone }) => {
+test('Backup tells of a wrong clock', async ({ openShop, openPhone }) => {
   const phone = await openPhone((await openShop()).owner, { route: '/backup', width: 320, dark: true });
   await expect(phone.text(/^Last backup: /)).toBeVisible();
   await expect(phone.text("This phone's clock is wrong")).toBeHidden();

@@ -7,9 +7,15 @@ const customers = async (shop: TestShop) => (await shop.onServer()).customers;
 
 /** Recycled rows keep their place in the document, so the order is read off the screen. */
 const listed = (phone: TestPhone) =>
-  phone.page.getByTestId('customer-row').filter({ visible: true }).evaluateAll((rows) =>
-    rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map((row) => row.textContent).join('\n'),
-  );
+  phone.page
+    .getByTestId('customer-row')
+    .filter({ visible: true })
+    .evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.textContent)
+        .join('\n'),
+    );
 
 test('lists customers by balance, with totals, search and filters', async ({ openShop, openPhone }) => {
   const shop = await openShop(LAGOS);
@@ -23,7 +29,11 @@ test('lists customers by balance, with totals, search and filters', async ({ ope
   const phone = await openPhone(shop.owner, { route: '/customers' });
   await expect(phone.page.getByTestId('customers-owed')).toHaveText('₦12,550');
   await expect(phone.page.getByTestId('customers-credit')).toHaveText('₦200');
-  await expect.poll(() => listed(phone)).toMatch(/^.*Chidi.*Over limit.*\n.*Ada.*₦500owes you\n.*Efe.*Deleted.*\n.*Dayo.*settled\n.*Bola.*₦200in credit$/);
+  await expect
+    .poll(() => listed(phone))
+    .toMatch(
+      /^.*Chidi.*Over limit.*\n.*Ada.*₦500owes you\n.*Efe.*Deleted.*\n.*Dayo.*settled\n.*Bola.*₦200in credit$/,
+    );
   await phone.checkScreen('customers');
 
   await phone.field('Search by name or phone').fill('0803555');
@@ -33,7 +43,10 @@ test('lists customers by balance, with totals, search and filters', async ({ ope
   await expect.poll(() => listed(phone)).toMatch(/^.*Bola Ade.*$/);
 });
 
-test('adds a customer with an opening balance offline, and warns before a second', async ({ openShop, openPhone }) => {
+test('adds a customer with an opening balance offline, and warns before a second', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop(LAGOS);
   const phone = await openPhone(shop.owner, { route: '/customers' });
   await phone.checkScreen('customers-empty');
@@ -68,9 +81,13 @@ test('adds a customer with an opening balance offline, and warns before a second
   await expect(phone.page.getByTestId('ledger-balance')).toHaveText('₦20');
 
   await phone.goOnline();
-  await expect.poll(async () => (await customers(shop)).map(({ balance }) => balance).sort()).toEqual(['-20.00', '1500.00']);
+  await expect
+    .poll(async () => (await customers(shop)).map(({ balance }) => balance).sort())
+    .toEqual(['-20.00', '1500.00']);
   const { adjustments, documents } = await shop.onServer();
-  expect(adjustments).toContainEqual(expect.objectContaining({ kind: 'opening', amount: '1500.00', date: '2024-03-01' }));
+  expect(adjustments).toContainEqual(
+    expect.objectContaining({ kind: 'opening', amount: '1500.00', date: '2024-03-01' }),
+  );
   expect(documents).toEqual([]);
 });
 
@@ -90,7 +107,10 @@ test("an edit keeps another phone's changes to the other fields", async ({ openS
   await expect.poll(() => customers(shop)).toMatchObject([{ phone: '333 4444', creditLimit: '800.00' }]);
 });
 
-test('a debt is written off before its customer is deleted, who can be brought back', async ({ openShop, openPhone }) => {
+test('a debt is written off before its customer is deleted, who can be brought back', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop();
   await shop.addCustomer('Ada Obi', { owes: '70' });
   const phone = await openPhone(shop.owner, { route: '/customers' });
@@ -131,13 +151,18 @@ test('imports many contacts, and doubles nobody', async ({ openShop, openPhone }
   await phone.tap('Import 9 contacts');
 
   await expect.poll(() => names(shop)).toHaveLength(10);
-  expect(await customers(shop)).toContainEqual(expect.objectContaining({ id: zainab.id, phone: '08125550196' }));
+  expect(await customers(shop)).toContainEqual(
+    expect.objectContaining({ id: zainab.id, phone: '08125550196' }),
+  );
   await phone.open('/customers/contacts');
   await expect(phone.text('11 contacts')).toBeVisible();
   await expect(phone.top.getByRole('checkbox')).toHaveCount(0);
 });
 
-test('the picker takes a contact without doubling a customer, and keeps a typed amount', async ({ openShop, openPhone }) => {
+test('the picker takes a contact without doubling a customer, and keeps a typed amount', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop(LAGOS);
   const ada = await shop.addCustomer('Ada Obi', { owes: '70' });
   await shop.addCustomer('Mr Salami', { phone: '08035550141', owes: '300' });

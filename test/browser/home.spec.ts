@@ -78,7 +78,11 @@ test('first steps start with the notebook, tick off, and stay dismissed', async 
   await expect(steps).toHaveCount(0);
 });
 
-test('low stock and a coming lapse show by role, and go with Premium', async ({ openShop, openPhone, server }) => {
+test('low stock and a coming lapse show by role, and go with Premium', async ({
+  openShop,
+  openPhone,
+  server,
+}) => {
   const name = 'Chukwuemeka Okonkwo-Adeyemi & Daughters General Provisions';
   const shop = await openShop({ name, currency: 'NGN', country: 'NG', premium: true });
   await shop.addProduct('Rice', '100', { stock: '5', reorderLevel: '5' });

@@ -22,7 +22,9 @@ test('writes off part of a debt, and voids that again', async ({ openShop, openP
   await phone.tap(/^Written off/);
   await phone.tap(/^Void/);
   await expect(balance(phone)).toHaveText('$100');
-  await expect(phone.page.getByTestId('ledger-row').filter({ hasText: 'Void: Written off' })).toContainText('+$30Balance $100');
+  await expect(phone.page.getByTestId('ledger-row').filter({ hasText: 'Void: Written off' })).toContainText(
+    '+$30Balance $100',
+  );
   await phone.checkScreen('ledger-voided');
 });
 
@@ -48,7 +50,10 @@ test('pays back at most the credit less what was written off', async ({ openShop
   await expect.poll(async () => (await shop.onServer()).customers).toMatchObject([{ balance: '0.00' }]);
 });
 
-test('a cashier calls and sells, but cannot adjust a balance or set a reminder', async ({ openShop, openPhone }) => {
+test('a cashier calls and sells, but cannot adjust a balance or set a reminder', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop({ premium: true, country: 'NG' });
   const ada = await shop.addCustomer('Ada Obi', { owes: '100', phone: '0803 555 0141' });
   const phone = await openPhone(await shop.hire('cashier'), { route: `/customers/${ada.id}` });
@@ -57,7 +62,11 @@ test('a cashier calls and sells, but cannot adjust a balance or set a reminder',
   await expect(phone.text('Balance brought forward')).toBeVisible();
   await expect(phone.button(/^Balance brought forward|Set reminder/)).toHaveCount(0);
 
-  const places = { 'New sale': '/sell?customerId=', 'Add to debt': '/quick?customerId=', 'Share statement': '/statement' };
+  const places = {
+    'New sale': '/sell?customerId=',
+    'Add to debt': '/quick?customerId=',
+    'Share statement': '/statement',
+  };
   for (const [name, place] of Object.entries(places)) {
     await phone.tap(name);
     await expect(phone.page).toHaveURL(({ href }) => href.includes(place) && href.includes(ada.id));
@@ -76,7 +85,10 @@ test('running balances are right while old history is still arriving', async ({ 
   const { id: customerId } = await shop.addCustomer('Ada Obi');
   const deposits = Array.from({ length: 1500 }, (_, index): Intent => {
     const date = shiftDay(shop.books.today(), Math.floor(index / 50) - 40);
-    return { type: 'payment.create', data: { id: shop.books.newId(), customerId, amount: '1', method: 'cash', date } };
+    return {
+      type: 'payment.create',
+      data: { id: shop.books.newId(), customerId, amount: '1', method: 'cash', date },
+    };
   });
   await shop.save(deposits);
   await shop.addPayment(customerId, '7');
@@ -113,7 +125,13 @@ test('a long name and twelve digits hold on a small dark phone', async ({ openSh
     creditLimit: '100000000000',
     phone: '+234 803 555 0141',
   });
-  await shop.addSale({ customerId: id, lines: [{ unitPrice: '4500' }], paid: '500', date: '2025-11-03', dueDate: '2025-11-17' });
+  await shop.addSale({
+    customerId: id,
+    lines: [{ unitPrice: '4500' }],
+    paid: '500',
+    date: '2025-11-03',
+    dueDate: '2025-11-17',
+  });
   await shop.addPayment(id, '1500');
   const phone = await openPhone(shop.owner, { route: '/customers', width: 320, height: 640, dark: true });
   await expect(phone.button(/Alhaji/)).toContainText('₦123,456,791,512.50');

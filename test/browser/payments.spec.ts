@@ -3,12 +3,20 @@ import { shiftDay } from '@/core/dates';
 import { expect, test, type TestPhone, type TestShop } from './support';
 
 const invoice = (shop: TestShop, customerId: string, unitPrice: string, daysAgo = 0) =>
-  shop.addSale({ customerId, lines: [{ unitPrice }], paid: '0', date: shiftDay(shop.books.today(), -daysAgo) });
+  shop.addSale({
+    customerId,
+    lines: [{ unitPrice }],
+    paid: '0',
+    date: shiftDay(shop.books.today(), -daysAgo),
+  });
 const balances = async (shop: TestShop) => (await shop.onServer()).customers.map(({ balance }) => balance);
 const plan = (phone: TestPhone) => phone.page.getByTestId('payment-plan');
 const ledgerRows = (phone: TestPhone) => phone.page.getByTestId('ledger-row');
 
-test('check 3: a payment of 70 pays the invoice, and the ledger runs down to 0', async ({ openShop, openPhone }) => {
+test('check 3: a payment of 70 pays the invoice, and the ledger runs down to 0', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop({ defaultTaxRate: '10' });
   const ada = await shop.addCustomer('Ada Obi', { phone: '202 555 0141' });
   const rice = await shop.addProduct('Rice', '100');
@@ -33,7 +41,10 @@ test('check 3: a payment of 70 pays the invoice, and the ledger runs down to 0',
   await phone.checkScreen('ledger-settled');
 });
 
-test('shows where the money goes, and pays a named invoice first only when asked', async ({ openShop, openPhone }) => {
+test('shows where the money goes, and pays a named invoice first only when asked', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop();
   const ada = await shop.addCustomer('Ada Obi');
   await invoice(shop, ada.id, '40', 5);
@@ -61,11 +72,19 @@ test('shows where the money goes, and pays a named invoice first only when asked
 
   await expect.poll(() => balances(shop)).toEqual(['40.00']);
   expect((await shop.onServer()).payments).toMatchObject([
-    { method: 'transfer', note: 'From her brother', date: yesterday, allocations: [{ docId: newer.id, amount: '90.00' }] },
+    {
+      method: 'transfer',
+      note: 'From her brother',
+      date: yesterday,
+      allocations: [{ docId: newer.id, amount: '90.00' }],
+    },
   ]);
 });
 
-test('takes one deposit from a new customer offline, however often the button is hit', async ({ openShop, openPhone }) => {
+test('takes one deposit from a new customer offline, however often the button is hit', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop();
   const phone = await openPhone(shop.owner, { route: '/pay' });
   await phone.goOffline();
@@ -139,7 +158,9 @@ test('a refused payment is corrected under the same id', async ({ openShop, open
   await phone.tap('Done');
   await expect(phone.page.getByTestId('ledger-balance')).toHaveText('$74');
   await expect(phone.button('Correct it')).toBeHidden();
-  await expect.poll(async () => (await shop.onServer()).payments).toMatchObject([{ id: refusedId, amount: '26.00' }]);
+  await expect
+    .poll(async () => (await shop.onServer()).payments)
+    .toMatchObject([{ id: refusedId, amount: '26.00' }]);
 });
 
 test('from Home a repayment takes 3 taps, in part or in full', async ({ openShop, openPhone }) => {

@@ -7,7 +7,10 @@ const BANK = { bankName: 'First Bank', accountName: 'Corner Shop Ltd', accountNu
 const inDays = (days: number) => instantAt(Date.now() + days * DAY_MS);
 const scheduled = async (phone: TestPhone) => (await phone.outside()).scheduled;
 
-test('a reminder is set, edited, done and deleted, and its notification follows', async ({ openShop, openPhone }) => {
+test('a reminder is set, edited, done and deleted, and its notification follows', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop();
   const ada = await shop.addCustomer('Ada Obi', { owes: '70', phone: '202 555 0141' });
   const at = (days: number, time: string) => Date.parse(`${shiftDay(shop.books.today(), days)}T${time}Z`);
@@ -23,7 +26,9 @@ test('a reminder is set, edited, done and deleted, and its notification follows'
   await phone.field('Note').fill('Promised on market day');
   await phone.checkScreen('reminder-set');
   await phone.tap('Save reminder');
-  await expect.poll(() => scheduled(phone)).toMatchObject([{ at: at(7, '09:00'), title: 'Ada Obi owes you $70', body: 'Promised on market day' }]);
+  await expect
+    .poll(() => scheduled(phone))
+    .toMatchObject([{ at: at(7, '09:00'), title: 'Ada Obi owes you $70', body: 'Promised on market day' }]);
   await expect(phone.text(/^Notifications are off/)).toBeHidden();
   await phone.checkScreen('ledger-reminder');
 
@@ -42,11 +47,16 @@ test('a reminder is set, edited, done and deleted, and its notification follows'
   await phone.tap('Undo');
   await phone.tap(/Promised on market day/);
   await phone.tap('Delete reminder');
-  await expect.poll(async () => (await shop.onServer()).reminders).toMatchObject([{ done: false, deleted: true }]);
+  await expect
+    .poll(async () => (await shop.onServer()).reminders)
+    .toMatchObject([{ done: false, deleted: true }]);
   expect(await scheduled(phone)).toEqual([]);
 });
 
-test('a new phone schedules it, with the latest balance, until the debt is paid', async ({ openShop, openPhone }) => {
+test('a new phone schedules it, with the latest balance, until the debt is paid', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop();
   const { id: customerId } = await shop.addCustomer('Ada Obi', { owes: '70' });
   await shop.add('reminder.save', { customerId, remindAt: inDays(2) });
@@ -66,7 +76,10 @@ test('a new phone schedules it, with the latest balance, until the debt is paid'
   expect(await scheduled(phone)).toEqual([]);
 });
 
-test('a tap, from a cold start too, opens the ledger with a message to send', async ({ openShop, openPhone }) => {
+test('a tap, from a cold start too, opens the ledger with a message to send', async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop({ currency: 'NGN', country: 'NG', bank: BANK });
   const ada = await shop.addCustomer('Ada Obi', { owes: '1500', phone: '0803 555 0141' });
   const reminderId = await shop.add('reminder.save', { customerId: ada.id, remindAt: inDays(1) });
@@ -77,12 +90,16 @@ test('a tap, from a cold start too, opens the ledger with a message to send', as
   await phone.page.goto('/health');
   await shop.addPayment(ada.id, '300');
   await phone.page.goto('/');
-  await expect(phone.field('Message')).toHaveValue(/^Hello Ada Obi.*Corner Shop.*₦1,200[^]*First Bank[^]*0123456789/);
+  await expect(phone.field('Message')).toHaveValue(
+    /^Hello Ada Obi.*Corner Shop.*₦1,200[^]*First Bank[^]*0123456789/,
+  );
   await phone.checkScreen('reminder-send');
   await phone.field('Message').fill('Ada, ₦1,200 by Friday please');
   await phone.tap('WhatsApp');
   await expect(phone.page.getByTestId('ledger-balance')).toHaveText('₦1,200');
-  await expect.poll(async () => (await shop.onServer()).customers).toMatchObject([{ remindedAt: expect.any(String) }]);
+  await expect
+    .poll(async () => (await shop.onServer()).customers)
+    .toMatchObject([{ remindedAt: expect.any(String) }]);
 
   await phone.tap('Send reminder');
   await phone.tap('SMS');
@@ -97,7 +114,10 @@ test('a tap, from a cold start too, opens the ledger with a message to send', as
   ]);
 });
 
-test("with notifications denied, a due reminder shows on Home, in the owner's wording", async ({ openShop, openPhone }) => {
+test("with notifications denied, a due reminder shows on Home, in the owner's wording", async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop({ premium: true, reminderMessage: 'Dear {name}, {amount} is waiting.' });
   const { id: customerId } = await shop.addCustomer('Ada Obi', { owes: '70' });
   await shop.add('reminder.save', { customerId, remindAt: inDays(-1), message: 'Promised yesterday' });

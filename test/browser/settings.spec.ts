@@ -95,7 +95,7 @@ test('a logo picked offline shows at once, and reaches a second phone', async ({
   await expect(logoOn(await openPhone(shop.owner))).toHaveAttribute('src', picture!);
 });
 
-test("saving settings leaves alone what another phone changed meanwhile", async ({ openShop, openPhone }) => {
+test('saving settings leaves alone what another phone changed meanwhile', async ({ openShop, openPhone }) => {
   const shop = await openShop();
   const phone = await openPhone(shop.owner, { route: '/settings', dark: true });
   const example = phone.page.getByTestId('price-example');
@@ -114,15 +114,17 @@ test("saving settings leaves alone what another phone changed meanwhile", async 
   await phone.tap('Back');
   await phone.tap('Keep editing');
   await phone.tap('Save');
-  await expect.poll(() => businessOf(shop)).toMatchObject({
-    name: 'Renamed',
-    address: '1 Market Road',
-    defaultTaxRate: '18',
-    taxIncluded: true,
-    roundTo: '1.00',
-    paymentTermDays: 14,
-    footer: 'Thank you',
-  });
+  await expect
+    .poll(() => businessOf(shop))
+    .toMatchObject({
+      name: 'Renamed',
+      address: '1 Market Road',
+      defaultTaxRate: '18',
+      taxIncluded: true,
+      roundTo: '1.00',
+      paymentTermDays: 14,
+      footer: 'Thank you',
+    });
 });
 
 test('with entries in the books the currency is locked, and the next number only rises', async ({
@@ -148,7 +150,10 @@ test('with entries in the books the currency is locked, and the next number only
   expect((await sell()).number).toBe('RCT-0500');
 });
 
-test("a phone's language is its own until the owner uses it on documents too", async ({ openShop, openPhone }) => {
+test("a phone's language is its own until the owner uses it on documents too", async ({
+  openShop,
+  openPhone,
+}) => {
   const shop = await openShop();
   const phone = await openPhone(shop.owner, { route: '/language' });
   const spanish = phone.top.getByRole('radio', { name: 'Español' });

@@ -28,7 +28,11 @@ it('sets standing write-offs against credit, newest first', async () => {
   const newer = await shop.adjust('write_off', '40');
   const writeOffs = standingWriteOffs(entriesOf(shop.ledger()));
 
-  expect(['-130.00', '-100.00', '-20.00'].map((balance) => refundable(balance, writeOffs))).toEqual(['30.00', '0.00', '0.00']);
+  expect(['-130.00', '-100.00', '-20.00'].map((balance) => refundable(balance, writeOffs))).toEqual([
+    '30.00',
+    '0.00',
+    '0.00',
+  ]);
   const paidBy = (credit: string) => writeOffsPaidBy(credit, writeOffs).map(({ id }) => id);
   expect(['0.00', '40.00', '40.01'].map(paidBy)).toEqual([[], [newer], [newer, older]]);
 });

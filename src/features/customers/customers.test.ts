@@ -12,8 +12,16 @@ import { customerEdit, detailsOfContact } from './customer-writes';
 import { twinFinder } from './directory';
 import { byRecency, recentCustomers } from './recent-customers';
 
-const BLANK = { phone: null, email: null, creditLimit: null, balance: '0.00', lastEntry: null, deleted: false };
-const customer = (name: string, more: Partial<Customer> = {}) => ({ ...BLANK, id: name, name, createdAt: instantAt(0), ...more }) as Customer;
+const BLANK = {
+  phone: null,
+  email: null,
+  creditLimit: null,
+  balance: '0.00',
+  lastEntry: null,
+  deleted: false,
+};
+const customer = (name: string, more: Partial<Customer> = {}) =>
+  ({ ...BLANK, id: name, name, createdAt: instantAt(0), ...more }) as Customer;
 const contact = (name: string, ...phones: string[]) => ({ id: name + phones, name, phones, email: null });
 const namesOf = (customers: Customer[]) => customers.map(({ name }) => name);
 
@@ -54,11 +62,14 @@ describe('the list', () => {
     expect(usefulFilters(all, 'credit')).toEqual(['all', 'owing', 'credit', 'settled', 'deleted']);
   });
 
-  it.each(['0803555', '803 555', '+234 803', '2348035550141', 'obi ada'])('finds a customer by %s', (query) => {
-    const matches = matcherFor(query, customerSearchText);
-    expect(matches(customer('Ada Obi', { phone: '+234 803 555 0141' }))).toBe(true);
-    expect(matches(customer('Bola', { phone: '0701 222 3333' }))).toBe(false);
-  });
+  it.each(['0803555', '803 555', '+234 803', '2348035550141', 'obi ada'])(
+    'finds a customer by %s',
+    (query) => {
+      const matches = matcherFor(query, customerSearchText);
+      expect(matches(customer('Ada Obi', { phone: '+234 803 555 0141' }))).toBe(true);
+      expect(matches(customer('Bola', { phone: '0701 222 3333' }))).toBe(false);
+    },
+  );
 
   it('starts a new customer from a searched name or number', () => {
     expect(detailsFromQuery('Shop 24')).toEqual({ name: 'Shop 24', phone: null });
@@ -68,12 +79,19 @@ describe('the list', () => {
 
 describe('a twin', () => {
   const find = twinFinder(
-    [customer('Gone', { phone: '08035550141', deleted: true }), customer('Ada Obi', { phone: '0803 555 0141' }), customer('Bola')],
+    [
+      customer('Gone', { phone: '08035550141', deleted: true }),
+      customer('Ada Obi', { phone: '0803 555 0141' }),
+      customer('Bola'),
+    ],
     'NG',
   );
 
   it('is the standing holder of the number, before any namesake', () => {
-    expect(find({ name: 'Bola', phones: ['+2348035550141'] })).toMatchObject({ by: 'phone', customer: { name: 'Ada Obi' } });
+    expect(find({ name: 'Bola', phones: ['+2348035550141'] })).toMatchObject({
+      by: 'phone',
+      customer: { name: 'Ada Obi' },
+    });
     expect(find({ name: ' ada  OBI', phones: [] })).toMatchObject({ by: 'name' });
   });
 
@@ -91,7 +109,11 @@ it('an edit holds only the optional fields that changed', () => {
 
 describe('importing contacts', () => {
   it('adds each person once, and mends the customers who are already there', () => {
-    const books = [customer('Ada', { phone: '08035550141' }), customer('Bola'), customer('Gone', { phone: '08035550199', deleted: true })];
+    const books = [
+      customer('Ada', { phone: '08035550141' }),
+      customer('Bola'),
+      customer('Gone', { phone: '08035550199', deleted: true }),
+    ];
     const candidates = candidatesOf(
       [
         contact('Sister Ada', '0701 000 0001', '+2348035550141'),
@@ -107,7 +129,9 @@ describe('importing contacts', () => {
       books,
       'NG',
     );
-    expect(candidates.map(({ outcome }) => outcome).join(' ')).toBe('known namesake complete namesake restore new repeat repeat');
+    expect(candidates.map(({ outcome }) => outcome).join(' ')).toBe(
+      'known namesake complete namesake restore new repeat repeat',
+    );
     const writes = candidates.filter(isImportable).map((each) => importWrite(each, () => 'new').data);
     expect(writes.filter(({ id }) => id !== 'new')).toEqual([
       { id: 'Bola', name: 'Bola', phone: '0701 000 0003' },

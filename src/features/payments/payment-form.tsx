@@ -73,7 +73,8 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
       )}
       <RowGroup>
         <ListRow
-          {...rowOf(customer)} leading={null}
+          {...rowOf(customer)}
+          leading={null}
           trailing={<Icon name="chevron-down" size={20} tone="soft" />}
           onPress={() => setPicking(true)}
         />

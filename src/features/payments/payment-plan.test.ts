@@ -12,7 +12,10 @@ it('accounts for the whole payment: five debts by name, the rest together, then 
   const id = await shop.pay('70.50');
 
   const plan = paymentPlan(shop.books.changes(), id);
-  expect(plan?.debts.map(({ entry, amount }) => `${entry.kind} ${amount}`)).toEqual(['opening 5.00', ...Array(4).fill('invoice 10.00')]);
+  expect(plan?.debts.map(({ entry, amount }) => `${entry.kind} ${amount}`)).toEqual([
+    'opening 5.00',
+    ...Array(4).fill('invoice 10.00'),
+  ]);
   expect(plan).toMatchObject({ others: { count: 2, amount: '20.00' }, credit: '5.50' });
 });
 
@@ -23,5 +26,9 @@ it('lists debtors first, deleted ones too', async () => {
   await shop.adjust('opening', '1', { customerId });
   await shop.write('customer.save', { name: 'Newest' });
   await shop.write('customer.save', { name: 'Gone', deleted: true });
-  expect(likelyPayers(shop.books.changes().customers ?? []).map(({ name }) => name)).toEqual(['Deleted debtor', 'Ada', 'Newest']);
+  expect(likelyPayers(shop.books.changes().customers ?? []).map(({ name }) => name)).toEqual([
+    'Deleted debtor',
+    'Ada',
+    'Newest',
+  ]);
 });

@@ -3,7 +3,14 @@ import { expect, it } from 'vitest';
 import { reminderMessage } from './reminder-message';
 
 const BANK = { bankName: 'First Bank', accountName: null, accountNumber: '0123' };
-const SHOP = { name: 'Corner Shop', bank: null, language: 'en', country: 'NG', currency: 'NGN', reminderMessage: null };
+const SHOP = {
+  name: 'Corner Shop',
+  bank: null,
+  language: 'en',
+  country: 'NG',
+  currency: 'NGN',
+  reminderMessage: null,
+};
 const ADA = { name: 'Ada', balance: '1500.50' };
 
 it('greets the customer with the balance, and says how to pay if the shop has a bank', () => {
@@ -18,10 +25,14 @@ it("fills in the owner's own wording", () => {
 });
 
 it('adds the balance to wording that leaves it out', () => {
-  expect(reminderMessage({ ...SHOP, reminderMessage: 'Abeg pay' }, ADA)).toBe('Abeg pay\n\nBalance today: ₦1,500.50');
+  expect(reminderMessage({ ...SHOP, reminderMessage: 'Abeg pay' }, ADA)).toBe(
+    'Abeg pay\n\nBalance today: ₦1,500.50',
+  );
 });
 
 it('leaves names as they were typed', () => {
   const name = '{amount} $& $t(common.save)';
-  expect(reminderMessage({ ...SHOP, reminderMessage: '{name} {amount}' }, { ...ADA, name })).toBe(`${name} ₦1,500.50`);
+  expect(reminderMessage({ ...SHOP, reminderMessage: '{name} {amount}' }, { ...ADA, name })).toBe(
+    `${name} ₦1,500.50`,
+  );
 });

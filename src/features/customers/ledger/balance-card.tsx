@@ -15,7 +15,9 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactElement 
 
   function roomUnder(limit: string): string {
     const room = subtractMoney(limit, balance);
-    return signOf(room) < 0 ? t('customers.list.filter.overLimit') : t('customers.ledger.limitLeft', { amount: format.money(room) });
+    return signOf(room) < 0
+      ? t('customers.list.filter.overLimit')
+      : t('customers.ledger.limitLeft', { amount: format.money(room) });
   }
 
   return (

@@ -30,7 +30,8 @@ export function EntryRow({ row, today, onPress }: EntryRowProps): ReactElement {
   const isIdleDueDate = dueDate && (!isOpen || dueDate === entry.date);
   const day = row.date.slice(0, 4) === today.slice(0, 4) ? format.shortDay(row.date) : format.day(row.date);
   const after = { amount: format.money(unsigned(balance)) };
-  const inWords = signOf(balance) < 0 ? t('customers.ledger.after.credit', after) : t('customers.ledger.after.owes', after);
+  const inWords =
+    signOf(balance) < 0 ? t('customers.ledger.after.credit', after) : t('customers.ledger.after.owes', after);
 
   return (
     <MarkedRow
