@@ -1,5 +1,4 @@
 import { Router, type Request } from 'express';
-import helmet from 'helmet';
 import { z } from 'zod';
 
 import { accountField } from '@/core/account';
@@ -7,26 +6,18 @@ import { Refusal, refuse } from '@/core/errors';
 import { field, parseInput } from '@/core/fields';
 
 import { mailCode, redeemCode } from '../accounts/codes';
-import { hashToken } from '../accounts/secrets';
 import type { Context } from '../context';
 import { smallForm } from '../http/bodies';
 import { statusOf } from '../http/errors';
+import { createPagePolicy } from '../http/page';
 import { deleteAccount } from './deletion';
-import { STYLE, WORDINGS, deletionPage, type DeletionStep } from './deletion-page';
+import { STYLE, WORDINGS, renderDeletionPage, type DeletionStep } from './deletion-page';
 
 const PATH = '/delete-account';
 
 const formSchema = z.object({ email: z.string(), code: z.string().optional(), sure: z.string().optional() });
 
-const pageHeaders = helmet.contentSecurityPolicy({
-  useDefaults: false,
-  directives: {
-    defaultSrc: "'none'",
-    styleSrc: `'sha256-${hashToken(STYLE).toString('base64')}'`,
-    formAction: "'self'",
-    frameAncestors: "'none'",
-  },
-});
+const pageHeaders = createPagePolicy(STYLE);
 
 function languageOf(request: Request): string {
   return request.acceptsLanguages(Object.keys(WORDINGS)) || 'en';
@@ -56,19 +47,19 @@ async function advance(
 export function deletionPageRoutes(context: Context): Router {
   return Router()
     .get(PATH, pageHeaders, (request, response) => {
-      response.send(deletionPage({ name: 'address', email: '' }, languageOf(request)));
+      response.send(renderDeletionPage({ name: 'address', email: '' }, languageOf(request)));
     })
     .post(PATH, pageHeaders, context.limits.byAddress, smallForm, async (request, response) => {
       const language = languageOf(request);
       const form = parseInput(formSchema, request.body);
       const { email } = form;
       try {
-        response.send(deletionPage({ name: await advance(context, form, language), email }, language));
+        response.send(renderDeletionPage({ name: await advance(context, form, language), email }, language));
       } catch (thrown) {
         if (!(thrown instanceof Refusal)) throw thrown;
         const error = thrown.problem.code;
         const name = form.code === undefined ? 'address' : 'code';
-        response.status(statusOf(error)).send(deletionPage({ name, email, error }, language));
+        response.status(statusOf(error)).send(renderDeletionPage({ name, email, error }, language));
       }
     });
 }

@@ -1,10 +1,11 @@
 /** The page on which an account is deleted without the app, as Google Play requires. It needs no script. */
 import type { ErrorCode } from '@/core/errors';
-import { html, trustedHtml, type Html } from '@/core/format/html';
-import { directionOf } from '@/core/format/languages';
+import { html, type Html } from '@/core/format/html';
 import deletion from '@/core/locales/en/deletion.json';
 import errors from '@/core/locales/en/errors.json';
 import { fillIn } from '@/core/wording';
+
+import { renderPage } from '../http/page';
 
 export interface DeletionStep {
   name: 'address' | 'code' | 'deleted' | 'noAccount';
@@ -18,10 +19,6 @@ const ENGLISH = { deletion, errors };
 export const WORDINGS: Record<string, typeof ENGLISH> = { en: ENGLISH };
 
 export const STYLE = `
-:root { color-scheme: light dark; --page: #faf8f5; --ink: #2e251b; --brand: #80583a; --bad: #c02626 }
-@media (prefers-color-scheme: dark) { :root { --page: #17130f; --ink: #f6efe6; --brand: #e0b487; --bad: #ff968c } }
-body { max-width: 30rem; margin: auto; padding: 1.25rem; background: var(--page); color: var(--ink);
-  font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
 h1 { font-size: 1.5rem; line-height: 1.25 }
 ul { padding-inline-start: 1.25rem }
 li { margin-block: .5rem }
@@ -57,7 +54,7 @@ function codeForm(words: Words, email: string, alert: Html | undefined): Html {
     <a href="">${words.again}</a>`;
 }
 
-export function deletionPage({ name, email, error }: DeletionStep, language: string): string {
+export function renderDeletionPage({ name, email, error }: DeletionStep, language: string): string {
   const { deletion: words, errors: sentences } = WORDINGS[language] ?? ENGLISH;
   const alert = error && html`<p role="alert">${sentences[error]}</p>`;
   const body =
@@ -68,16 +65,11 @@ export function deletionPage({ name, email, error }: DeletionStep, language: str
           </ul>
           ${(name === 'code' ? codeForm : addressForm)(words, email, alert)}`;
 
-  return String(
-    html`<!doctype html>
-      <html lang="${language}" dir="${directionOf(language)}">
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${words.title}</title>
-        ${trustedHtml(`<style>${STYLE}</style>`)}
-        <main>
-          <h1>${words.title}</h1>
-          ${body}
-        </main>
-      </html>`,
-  );
+  return renderPage({
+    language,
+    title: words.title,
+    style: STYLE,
+    body: html`<h1>${words.title}</h1>
+      ${body}`,
+  });
 }
