@@ -1,6 +1,5 @@
 import type { Day, Instant } from './dates';
 import type { Decimal } from './decimal';
-import type { Params } from './wording';
 
 export const METHODS = ['cash', 'transfer', 'card', 'other'] as const;
 export type Method = (typeof METHODS)[number];
@@ -270,6 +269,37 @@ export interface StockMovement {
   by: string;
 }
 
+export interface ActivityItem {
+  name: string;
+  qty?: Decimal;
+  unitPrice?: Decimal;
+}
+
+export interface ActivityItemList {
+  /** The first few of `totalCount`. */
+  items: ActivityItem[];
+  totalCount: number;
+}
+
+/** Unformatted values for an entry's sentences and its link. */
+export interface ActivityParams {
+  name?: string;
+  number?: string;
+  /** The number of the sale that a credit note returns. */
+  sale?: string;
+  amount?: Decimal;
+  /** Of `amount` and of each `unitPrice`. */
+  currency?: string;
+  change?: Decimal;
+  items?: ActivityItemList;
+  manual?: ActivityItemList;
+  underpriced?: ActivityItemList;
+  /** The `date` of the document or payment that `targetId` names. */
+  targetDate?: Day;
+  customerId?: string;
+  productId?: string;
+}
+
 export interface Activity {
   id: string;
   uid: string;
@@ -280,7 +310,7 @@ export interface Activity {
   at: Instant;
   /** In English; the app words `action` and `params` in the reader's language. */
   detail: string;
-  params: Params;
+  params: ActivityParams;
 }
 
 export interface Records {

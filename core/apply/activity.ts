@@ -1,35 +1,23 @@
 import { dayIn } from '../dates';
-import english from '../locales/en/activity.json';
-import type { Activity } from '../records';
-import { fillIn } from '../wording';
+import { formatActivityDetail } from '../format/activity-text';
+import type { Activity, ActivityItem, ActivityItemList } from '../records';
 import type { Outcome, Step } from './step';
 
-const NAMED_ITEMS = 10;
+const MAX_LISTED_ITEMS = 10;
 
-/** A list short enough for one sentence. */
-export function someOf(items: readonly string[]): string {
-  const rest = items.length - NAMED_ITEMS;
-  return items.slice(0, NAMED_ITEMS).join(', ') + (rest > 0 ? ` (+${rest})` : '');
+/** Keeps the first `MAX_LISTED_ITEMS`, so that an entry's size does not depend on its document's. */
+export function truncateItems(items: readonly ActivityItem[]): ActivityItemList {
+  return { items: items.slice(0, MAX_LISTED_ITEMS), totalCount: items.length };
 }
 
-/** The keys of the sentences that tell an entry. `params.amount` is in `params.currency`. */
-export function sentenceKeys({ action, params }: Pick<Activity, 'action' | 'params'>): string[] {
-  return [action, ...['manual', 'underpriced'].filter((flag) => params[flag]).map((flag) => `sale.${flag}`)];
-}
-
-export function activityOf(
+export function buildActivity(
   { business, context }: Step,
-  deed: NonNullable<Outcome['deed']>,
+  { action, params: actionParams }: NonNullable<Outcome['deed']>,
   targetId: string,
 ): Activity {
-  const sentences: Record<string, Record<string, string>> = english;
-  const params = 'amount' in deed.params ? { currency: business.currency, ...deed.params } : deed.params;
-  const spelled = { ...params, amount: `${params.currency} ${deed.params.amount}` };
-  const detail = sentenceKeys(deed)
-    .map((key) => key.split('.'))
-    .map(([subject = '', verb = '']) => fillIn(sentences[subject]?.[verb] ?? '', spelled))
-    .join(' ');
+  const params = actionParams.amount ? { currency: business.currency, ...actionParams } : actionParams;
+  const detail = formatActivityDetail({ action, params });
   const { writeId, uid, at } = context;
   const date = dayIn(business.timeZone, Date.parse(at));
-  return { id: writeId, uid, action: deed.action, targetId, date, at, detail, params };
+  return { id: writeId, uid, action, targetId, date, at, detail, params };
 }

@@ -57,7 +57,7 @@ export async function createReturn(step: Step, data: WriteData<'return.create'>)
     document: note,
     deed: {
       action: 'return.create',
-      params: { number: note.number, sale: sale.number, amount: note.total, currency },
+      params: { number: note.number, sale: sale.number, amount: note.total, currency, targetDate: note.date },
     },
   };
 }

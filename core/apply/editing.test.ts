@@ -91,7 +91,7 @@ describe('Premium and staff', () => {
     const id = await shop.sell(lines, {}, { uid });
     expect(shop.get(id).lines[0].unitCost).toBe('3.00');
     expect(shop.books.changes().activity.map(({ detail }) => detail)).toEqual([
-      'Sold NGN 6.60 on INV-0001. Not from the catalog: Bag. Below the catalog price: Malt (4.60).',
+      'Sold NGN 6.60 on INV-0001. Not from the catalog: Bag. Below the catalog price: Malt (NGN 4.60).',
     ]);
   });
 });

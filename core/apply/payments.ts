@@ -34,7 +34,7 @@ export async function createPayment(step: Step, data: WriteData<'payment.create'
   const payment: Payment = { ...newEntry(step, data), method: data.method, docId: data.docId ?? null };
   return {
     changes: await post(step, payment),
-    deed: { action: 'payment.create', params: { name, amount: data.amount } },
+    deed: { action: 'payment.create', params: { name, amount: data.amount, targetDate: payment.date } },
   };
 }
 
@@ -50,6 +50,9 @@ export async function createAdjustment(step: Step, data: WriteData<'adjustment.c
   };
   return {
     changes: await post(step, adjustment),
-    deed: { action: `adjustment.${data.kind}`, params: { name, amount: data.amount } },
+    deed: {
+      action: `adjustment.${data.kind}`,
+      params: { name, amount: data.amount, customerId: data.customerId },
+    },
   };
 }

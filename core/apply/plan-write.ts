@@ -3,7 +3,7 @@ import { refuse } from '../errors';
 import { isPremiumAt, isWithinGrace } from '../premium';
 import { may, type Right } from '../rights';
 import { createsFact, type Command, type WriteData, type WriteType } from '../writes';
-import { activityOf } from './activity';
+import { buildActivity } from './activity';
 import { foundBusiness, saveBusiness } from './business';
 import { remindCustomer, saveCustomer, saveReminder, saveSupplier } from './contacts';
 import { createReturn } from './credit-notes';
@@ -68,6 +68,7 @@ export async function planWrite(
 
   const step: Step = { books, context, business, member, premium };
   const outcome = await rule.plan(step, command.data);
-  if (isStaff && outcome.deed) outcome.changes.activity = [activityOf(step, outcome.deed, command.data.id)];
+  if (isStaff && outcome.deed)
+    outcome.changes.activity = [buildActivity(step, outcome.deed, command.data.id)];
   return outcome;
 }

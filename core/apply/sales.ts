@@ -4,10 +4,10 @@ import { NO_MONEY, cents, compareDecimals, sumCents } from '../decimal';
 import { refuse } from '../errors';
 import { LIMITS } from '../limits';
 import { fromBase, lineTotal, paidAtSale, totalsOf } from '../pricing';
-import type { DocLine, Product, Sale } from '../records';
+import type { ActivityItem, DocLine, Product, Sale } from '../records';
 import { seesCosts } from '../rights';
 import type { WriteData } from '../writes';
-import { someOf } from './activity';
+import { truncateItems } from './activity';
 import { nextNumber, post } from './posting';
 import { mustFind, type Outcome, type Step, type WriteContext } from './step';
 import { moveDocumentStock } from './stock';
@@ -89,19 +89,19 @@ export async function createSale(step: Step, data: SaleData): Promise<Outcome> {
   sale.number = nextNumber(step, sale.type, sale.tempNumber);
   if (sale.customerId) sale.customerName = (await mustFind(step, 'customers', sale.customerId)).name;
 
-  const manual: string[] = [];
-  const underpriced: string[] = [];
+  const manual: ActivityItem[] = [];
+  const underpriced: ActivityItem[] = [];
   for (const line of sale.lines) {
     if (!seesCosts(member.role)) line.unitCost = null;
     if (!line.productId) {
-      manual.push(line.name);
+      manual.push({ name: line.name });
       continue;
     }
     const product = await mustFind(step, 'products', line.productId);
     line.unitCost ??= product.cost ?? null;
     line.stockMoved = wasTracked(product, context.at);
     if (member.role !== 'owner' && cents(line.unitPrice) < fromBase(cents(product.price), sale.fxRate)) {
-      underpriced.push(`${line.name} (${line.unitPrice})`);
+      underpriced.push({ name: line.name, unitPrice: line.unitPrice });
     }
   }
 
@@ -109,8 +109,9 @@ export async function createSale(step: Step, data: SaleData): Promise<Outcome> {
     number: sale.number,
     amount: sale.total,
     currency: sale.currency,
-    manual: someOf(manual),
-    underpriced: someOf(underpriced),
+    targetDate: sale.date,
+    ...(manual.length > 0 && { manual: truncateItems(manual) }),
+    ...(underpriced.length > 0 && { underpriced: truncateItems(underpriced) }),
   };
   return {
     changes: addChanges(await post(step, sale), await moveDocumentStock(step, sale)),

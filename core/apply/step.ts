@@ -2,8 +2,7 @@ import type { BookSource, KeyedCollection } from '../book-source';
 import type { Changes } from '../collections';
 import type { Instant } from '../dates';
 import { refuse, type ErrorCode } from '../errors';
-import type { Business, Document, Member, Records } from '../records';
-import type { Params } from '../wording';
+import type { ActivityParams, Business, Document, Member, Records } from '../records';
 
 /** Who made a write, and when. */
 export interface WriteContext {
@@ -33,7 +32,7 @@ export interface Outcome {
   /** The document that the write made. */
   document?: Pick<Document, 'number' | 'tempNumber'>;
   /** What to log if staff made the write. */
-  deed?: { action: string; params: Params };
+  deed?: { action: string; params: ActivityParams };
 }
 
 const UNKNOWN: Record<KeyedCollection, ErrorCode> = {

@@ -3,7 +3,7 @@ import { dayIn, type Day } from '../dates';
 import { negated, quantity, thousandths } from '../decimal';
 import type { Document, Product, StockMovement } from '../records';
 import type { WriteData } from '../writes';
-import { someOf } from './activity';
+import { truncateItems } from './activity';
 import { mustFind, type Outcome, type Step } from './step';
 
 type Move = Pick<StockMovement, 'id' | 'productId' | 'type' | 'qtyDelta'> & Partial<StockMovement>;
@@ -74,14 +74,17 @@ export async function receiveStock(step: Step, data: WriteData<'stock.receive'>)
   }));
   const changes = await move(step, dayOf(step), moves);
   const names = new Map(changes.products?.map(({ id, name }) => [id, name]));
-  const items = someOf(data.lines.map((line) => `${line.qty} × ${names.get(line.productId)}`));
-  return { changes, deed: { action: 'stock.receive', params: { items } } };
+  const items = truncateItems(
+    data.lines.map(({ productId, qty }) => ({ name: names.get(productId) ?? '', qty })),
+  );
+  const params = { items, ...(names.size === 1 && { productId: data.lines[0]?.productId }) };
+  return { changes, deed: { action: 'stock.receive', params } };
 }
 
 export async function adjustStock(step: Step, data: WriteData<'stock.adjust'>): Promise<Outcome> {
   const { name } = await mustFind(step, 'products', data.productId);
   return {
     changes: await move(step, dayOf(step), [{ ...data, type: 'adjust', note: data.note || null }]),
-    deed: { action: 'stock.adjust', params: { name, change: data.qtyDelta } },
+    deed: { action: 'stock.adjust', params: { name, change: data.qtyDelta, productId: data.productId } },
   };
 }

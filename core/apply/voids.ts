@@ -41,26 +41,27 @@ export async function voidFact(
   collection: FactCollection,
   data: WriteData<'document.void'>,
 ): Promise<Outcome> {
-  const [standing] = await step.books.facts([data.id]);
-  if (!standing || collectionOf(standing) !== collection) refuse('entry_unknown');
-  if (standing.voided) return { changes: {} };
+  const [existing] = await step.books.facts([data.id]);
+  if (!existing || collectionOf(existing) !== collection) refuse('entry_unknown');
+  if (existing.voided) return { changes: {} };
 
   const voided = {
-    date: later(data.date, standing.date),
-    at: later(step.context.at, standing.createdAt),
+    date: later(data.date, existing.date),
+    at: later(step.context.at, existing.createdAt),
     by: step.context.uid,
     reason: data.reason || null,
   };
-  const fact = { ...standing, voided };
+  const fact = { ...existing, voided };
 
   if (isDocument(fact)) {
     const { number, total: amount, currency } = fact;
     return {
       changes: await (isSale(fact) ? voidSale(step, fact) : voidCreditNote(step, fact)),
-      deed: { action: 'document.void', params: { number, amount, currency } },
+      deed: { action: 'document.void', params: { number, amount, currency, targetDate: fact.date } },
     };
   }
   const { name } = await mustFind(step, 'customers', fact.customerId);
   const action = collection === 'payments' ? 'payment.void' : 'adjustment.void';
-  return { changes: await post(step, fact), deed: { action, params: { name, amount: fact.amount } } };
+  const params = { name, amount: fact.amount, customerId: fact.customerId, targetDate: fact.date };
+  return { changes: await post(step, fact), deed: { action, params } };
 }

@@ -3,7 +3,7 @@ import { FACT_COLLECTIONS } from '@/core/collections';
 import { ALL_DAYS, compareText, isWithin, type Day, type DayRange } from '@/core/dates';
 import { NO_MONEY, money, sumCents, type Decimal } from '@/core/decimal';
 import { compareEntries, entryOf, openAmount, type DocumentEntry, type Entry } from '@/core/entries';
-import type { Document, Fact, Sale, StockMovement } from '@/core/records';
+import type { Activity, Document, Fact, Sale, StockMovement } from '@/core/records';
 import type { WorkingSet } from '@/core/working-set';
 
 import type { Daily } from './storage/archive';
@@ -20,6 +20,13 @@ export interface ListQuery<T> {
   limit: number;
   range?: DayRange;
   where?: (item: T) => boolean;
+}
+
+export interface ActivityQuery {
+  /** Null for every member. */
+  uid: string | null;
+  range: DayRange;
+  limit: number;
 }
 
 export interface DaySales {
@@ -124,6 +131,23 @@ export class History {
     const { items, more } = await this.latest('list', query);
     const all = newestFirst(overlaid(refused, items));
     return { items: all.slice(0, query.limit), more: more || all.length > query.limit };
+  }
+
+  /** With a `uid`, reads only the days on which that member has entries. */
+  async listActivity({ uid, range, limit }: ActivityQuery): Promise<Listing<Activity>> {
+    if (uid === null) return this.latest('activity', { limit, range });
+    const { overlay, replica } = this.view;
+    const isMatch = (entry: Activity): boolean => entry.uid === uid && isWithin(entry.date, range);
+    const unarchived = [...overlay.changed('activity').values()].filter(isMatch);
+    const days = (await replica.archive.getActivityDays(uid)).filter((day) => isWithin(day, range));
+
+    let archived: Activity[] = [];
+    for (const day of days.reverse()) {
+      if (archived.length > limit) break;
+      archived = archived.concat((await replica.archive.daily('activity', [day])).filter(isMatch));
+    }
+    const entries = newestFirst(overlaid(archived, unarchived));
+    return { items: entries.slice(0, limit), more: entries.length > limit };
   }
 
   async salesOn(day: Day): Promise<DaySales> {

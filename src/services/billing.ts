@@ -12,7 +12,7 @@ export interface PremiumStatus {
 }
 
 export interface Purchase extends PremiumStatus {
-  /** What the server's verifier needs in order to believe the purchase. */
+  /** The input to the server's verifier. Absent if the user cancelled, or there is nothing to restore. */
   proof?: string;
 }
 

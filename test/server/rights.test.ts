@@ -169,7 +169,7 @@ describe('a cashier', () => {
     expect([unitCost, rest.name]).toEqual(['60.00', name]);
     expect(recordOf((await users.cashier.pullAll()).documents, sold).lines).toEqual([rest]);
     expect(books.activity.find(({ targetId }) => targetId === sold.data.id)?.detail).toContain(
-      `${name} (10.00)`,
+      `${name} (USD 10.00)`,
     );
   });
 

@@ -5,6 +5,7 @@ export { Badge } from './badge';
 export { Button, ButtonRow, type Action } from './button';
 export { Card, Divider, RowGroup } from './card';
 export { Chip, ChipRow, ChoiceChips, type Choice } from './chip';
+export { ChoiceCards } from './choice-cards';
 export { FigureCard } from './figure-card';
 export { Fold, useUnfoldOnError } from './fold';
 export { Icon, IconDisc, type IconName } from './icon';

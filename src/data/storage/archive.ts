@@ -3,7 +3,7 @@ import { FACT_COLLECTIONS, collectionOf, factsIn, isDocument, type Changes } fro
 import type { Day } from '@/core/dates';
 import { NO_MONEY, cents } from '@/core/decimal';
 import { entryOf, type DocumentEntry, type Entry } from '@/core/entries';
-import type { Fact, Records, StockMovement } from '@/core/records';
+import type { Activity, Fact, Records, StockMovement } from '@/core/records';
 
 import type { ScopedStorage } from './scoped-storage';
 import { Shelves, lineOf, recordsIn, type ShelfEnd } from './shelves';
@@ -64,6 +64,7 @@ export class Archive {
       await this.storage.write('days', JSON.stringify(all));
       this.knownDays = all;
     }
+    await this.indexActivityDays(changes.activity ?? []);
     await this.shelves.append(lines);
   }
 
@@ -72,6 +73,11 @@ export class Archive {
     if (this.knownDays) return this.knownDays;
     const stored: Day[] = JSON.parse((await this.storage.read('days')) ?? '[]');
     return (this.knownDays ??= stored);
+  }
+
+  /** The days on which the member `uid` has activity entries, oldest first. */
+  async getActivityDays(uid: string): Promise<Day[]> {
+    return JSON.parse((await this.storage.read(`activity-days/${uid}`)) ?? '[]');
   }
 
   async daily<K extends keyof Daily>(kind: K, days: readonly Day[]): Promise<Daily[K][]> {
@@ -125,6 +131,17 @@ export class Archive {
     await search([...new Set(ids.flatMap((id) => this.dates.get(id) ?? []))]);
     if (missing.size > 0) await search([...(await this.days())]);
     return found;
+  }
+
+  private async indexActivityDays(entries: readonly Activity[]): Promise<void> {
+    for (const uid of new Set(entries.map((entry) => entry.uid))) {
+      const indexedDays = await this.getActivityDays(uid);
+      const entryDays = entries.filter((entry) => entry.uid === uid).map(({ date }) => date);
+      const days = new Set([...indexedDays, ...entryDays]);
+      if (days.size > indexedDays.length) {
+        await this.storage.write(`activity-days/${uid}`, JSON.stringify([...days].sort()));
+      }
+    }
   }
 
   private async findOpen(query: OpenQuery, keys: string[], ends: Map<string, ShelfEnd>): Promise<Entry[]> {

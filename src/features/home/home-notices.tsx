@@ -8,8 +8,6 @@ import { usePremium } from '@/src/features/premium';
 import { openBackup } from '@/src/features/sync';
 import { useBooksState, useMay } from '@/src/providers';
 
-const LAPSE_WARNING_DAYS = 7;
-
 export function RefusedNotice(): ReactElement | null {
   const { t } = useTranslation();
   const count = useBooksState(({ refused }) => refused.length);
@@ -20,21 +18,6 @@ export function RefusedNotice(): ReactElement | null {
       icon="cloud-alert-outline"
       message={t('home.refused', { count })}
       action={{ label: t('home.review'), onPress: openBackup }}
-    />
-  );
-}
-
-export function LapseNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const { daysLeft } = usePremium();
-  const isOwner = useMay('own');
-  if (daysLeft === null || daysLeft > LAPSE_WARNING_DAYS) return null;
-  return (
-    <Notice
-      tone="caution"
-      title={daysLeft === 0 ? t('home.lapse.today') : t('home.lapse.inDays', { count: daysLeft })}
-      message={isOwner ? t('home.lapse.forOwner') : t('home.lapse.forStaff')}
-      action={isOwner ? { label: t('premium.renew'), onPress: () => router.push('/shop') } : undefined}
     />
   );
 }

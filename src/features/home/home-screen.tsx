@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Page } from '@/src/components/layout';
 import { Button, ButtonRow } from '@/src/components/ui';
 import { StoredPicture } from '@/src/features/pictures';
+import { ExpiryNotice } from '@/src/features/premium';
 import { DueReminders } from '@/src/features/reminders/due-reminders';
 import { SyncChip } from '@/src/features/sync';
 import { useBusiness, useClock, useDraft } from '@/src/providers';
@@ -13,7 +14,7 @@ import { useBusiness, useClock, useDraft } from '@/src/providers';
 import { FirstStepsCard } from './first-steps-card';
 import { partOfDay } from './greeting';
 import { HomeFigures } from './home-figures';
-import { LapseNotice, LowStockRow, RefusedNotice } from './home-notices';
+import { LowStockRow, RefusedNotice } from './home-notices';
 import { HomeShortcuts } from './home-shortcuts';
 import { RecentDocuments } from './recent-documents';
 
@@ -58,7 +59,7 @@ export function HomeScreen(): ReactElement {
             onToggle={() => choose({ ...choices, hideAmounts: !choices.hideAmounts })}
           />
           <HomeShortcuts />
-          <LapseNotice />
+          <ExpiryNotice onRenew={() => router.push('/shop')} />
           <LowStockRow />
           <DueReminders hideAmounts={choices.hideAmounts} />
           {!choices.hideSteps && <FirstStepsCard onDismiss={() => choose({ ...choices, hideSteps: true })} />}

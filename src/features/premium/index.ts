@@ -1,5 +1,6 @@
 export { AdSlot } from './ad-slot';
-export type { PremiumFeature } from './features';
+export { ExpiryNotice } from './expiry-notice';
+export { PREMIUM_FEATURES, type PremiumFeature } from './features';
 export { PremiumGate } from './premium-gate';
 export { PremiumField, usePremiumGuard } from './premium-guard';
 export { PremiumTag } from './premium-tag';

@@ -2,12 +2,16 @@ import { dayIn, daysBetween, instantAt, type Instant } from '@/core/dates';
 import { isPremiumAt } from '@/core/premium';
 import { useBooksState, useClock } from '@/src/providers';
 
+const EXPIRY_WARNING_DAYS = 7;
+
 interface Premium {
   active: boolean;
   /** The shop had Premium, and it has ended. */
   lapsed: boolean;
   /** 0 on its last day. Null unless it is active. */
   daysLeft: number | null;
+  /** True while `daysLeft` is at most `EXPIRY_WARNING_DAYS`. */
+  expiresSoon: boolean;
   until: Instant | null;
 }
 
@@ -22,5 +26,6 @@ export function usePremium(): Premium {
       : null,
   );
   const active = daysLeft !== null;
-  return { active, lapsed: !active && until !== null, daysLeft, until };
+  const expiresSoon = active && daysLeft <= EXPIRY_WARNING_DAYS;
+  return { active, lapsed: !active && until !== null, daysLeft, expiresSoon, until };
 }

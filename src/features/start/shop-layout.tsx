@@ -7,6 +7,7 @@ import { LoadingState } from '@/src/components/feedback';
 import { useBooksKeeper, useClock } from '@/src/providers';
 import type { Books } from '@/src/data/books';
 import { ReminderScheduler } from '@/src/features/reminders/reminder-scheduler';
+import { PurchaseProvider } from '@/src/features/shop/purchase-provider';
 
 import { BooksFailedScreen } from './books-failed-screen';
 import { FirstLoadScreen } from './first-load-screen';
@@ -17,7 +18,9 @@ import { ScreenStack } from './screen-stack';
 function OpenShop(): ReactElement {
   return (
     <>
-      <ScreenStack />
+      <PurchaseProvider>
+        <ScreenStack />
+      </PurchaseProvider>
       <ReminderScheduler />
     </>
   );

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { paperShop } from '@/test/support/paper-shop';
 import { TODAY, cash, line } from '@/test/support/test-shop';
 
-import { salesMatcher, underDays } from './sales-filter';
+import { salesMatcher, insertDayHeadings } from './sales-filter';
 
 const shop = await paperShop();
 const lines = [line('1', '10')];
@@ -32,7 +32,7 @@ test.each([
 });
 
 test('each day is named once', () => {
-  expect(underDays(entries).map((item) => item.number ?? item)).toEqual([
+  expect(insertDayHeadings(entries).map((item) => item.number ?? item)).toEqual([
     '2027-03-01',
     'INV-0001',
     TODAY,

@@ -33,8 +33,8 @@ export function salesMatcher(
     (search === '' || isFound(entry));
 }
 
-/** Each day, followed by its documents. */
-export function underDays(entries: readonly DocumentEntry[]): (Day | DocumentEntry)[] {
+/** Inserts each `date` before its first entry. `entries` must be sorted by `date`. */
+export function insertDayHeadings<T extends { date: Day }>(entries: readonly T[]): (Day | T)[] {
   return entries.flatMap((entry, index) =>
     entry.date === entries[index - 1]?.date ? [entry] : [entry.date, entry],
   );

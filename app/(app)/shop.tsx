@@ -1,0 +1,1 @@
+export { ShopScreen as default } from '@/src/features/shop/shop-screen';
