@@ -58,7 +58,7 @@ function changedByDay(overlay: WorkingSet, kind: keyof Daily): Map<Day, Daily[ke
   return byDay;
 }
 
-function newestFirst<T extends Daily[keyof Daily]>(items: T[]): T[] {
+function newestFirst<T extends Daily[keyof Daily] | StockMovement>(items: T[]): T[] {
   const timeOf = (item: T): string => ('at' in item ? item.at : item.createdAt);
   return items.sort(
     (a, b) => compareText(b.date, a.date) || compareText(timeOf(b), timeOf(a)) || compareText(b.id, a.id),
@@ -187,14 +187,15 @@ export class History {
     return found;
   }
 
-  /** A product's stock movements, oldest first. */
-  async movements(productId: string): Promise<StockMovement[]> {
+  /** Returns the newest `limit` stock movements of a product. */
+  async listMovements(productId: string, limit: number): Promise<Listing<StockMovement>> {
     const { overlay, replica } = this.view;
-    const stored = await replica.archive.movements(productId);
     const changed = [...overlay.changed('stockMovements').values()].filter(
-      (each) => each.productId === productId,
+      (movement) => movement.productId === productId,
     );
-    return overlaid(stored, changed).sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id));
+    const stored = await replica.archive.readRecentMovements(productId, limit);
+    const movements = newestFirst(overlaid(stored, changed));
+    return { items: movements.slice(0, limit), more: movements.length > limit };
   }
 
   private refusedSales(): Sale[] {

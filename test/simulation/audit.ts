@@ -28,7 +28,8 @@ async function checkAgreement(phone: SimulatedPhone, truth) {
   const { history, store } = phone.books;
   const expected = visibleChanges(truth, store.getState().me);
   const held = await phone.contents();
-  held.stockMovements = (await Promise.all(truth.products.map(({ id }) => history.movements(id)))).flat();
+  const listings = await Promise.all(truth.products.map(({ id }) => history.listMovements(id, Infinity)));
+  held.stockMovements = listings.flatMap(({ items }) => items);
   for (const name of COLLECTIONS) assert.deepEqual(byId(held[name]), byId(expected[name]));
 
   const entries = factsIn(truth).map(entryOf);

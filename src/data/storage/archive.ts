@@ -28,6 +28,11 @@ export interface OpenQuery {
 const DAYS_PER_SEARCH = 16;
 const REMEMBERED_DATES = 20_000;
 
+/** Returns the `YYYY-MM` prefix of `day`. */
+function getMonth(day: Day): string {
+  return day.slice(0, 7);
+}
+
 export class Archive {
   private readonly shelves: Shelves;
   /** Where facts seen in ledgers are shelved. A fact that is not here is searched for. */
@@ -56,7 +61,10 @@ export class Archive {
       if (isDocument(fact)) addDaily('list', fact.date, entry);
       if (fact.customerId) add(`${lane}/${fact.customerId}`, entry);
     }
-    for (const movement of changes.stockMovements ?? []) add(`stock/${movement.productId}`, lineOf(movement));
+    for (const movement of changes.stockMovements ?? []) {
+      days.add(movement.date);
+      add(`stock/${movement.productId}/${getMonth(movement.date)}`, lineOf(movement));
+    }
     for (const activity of changes.activity ?? []) addDaily('activity', activity.date, lineOf(activity));
 
     if ([...days].some((day) => known.lastIndexOf(day) < 0)) {
@@ -84,8 +92,15 @@ export class Archive {
     return recordsIn(await this.shelves.read(days.map((day) => `${kind}/${day}`)));
   }
 
-  async movements(productId: string): Promise<StockMovement[]> {
-    return recordsIn(await this.shelves.read([`stock/${productId}`]));
+  /** Reads whole months, newest first, until more than `limit` movements are found. The result is unsorted. */
+  async readRecentMovements(productId: string, limit: number): Promise<StockMovement[]> {
+    const months = new Set((await this.days()).map(getMonth).reverse());
+    let movements: StockMovement[] = [];
+    for (const month of months) {
+      movements = movements.concat(recordsIn(await this.shelves.read([`stock/${productId}/${month}`])));
+      if (movements.length > limit) break;
+    }
+    return movements;
   }
 
   async ledger(customerId: string): Promise<Entry[]> {
