@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { IconDisc, type Choice, type ListRowProps } from '../ui';
+import { Button, IconDisc, type Action, type Choice, type ListRowProps } from '../ui';
 import { PickerField, type PickerWords } from './picker-field';
 import { PickerSheet } from './picker-sheet';
 
@@ -12,6 +12,8 @@ export interface SelectFieldProps<T> extends PickerWords {
   options: readonly SelectOption<T>[];
   value: T | null;
   onChange: (value: NoInfer<T>) => void;
+  /** Creates an option. It is a button under the list, and replaces the list when `options` is empty. */
+  createAction?: Action;
 }
 
 const MOST_WITHOUT_SEARCH = 10;
@@ -27,15 +29,22 @@ export function SelectField<T extends string | number | null>({
   options,
   value,
   onChange,
+  createAction,
   ...words
 }: SelectFieldProps<T>): ReactElement {
   const [open, setOpen] = useState(false);
+
+  function createOption(): void {
+    setOpen(false);
+    createAction?.onPress();
+  }
+
   return (
     <>
       <PickerField
         {...words}
         text={options.find((option) => option.value === value)?.label}
-        onPress={() => setOpen(true)}
+        onPress={createAction && options.length === 0 ? createOption : () => setOpen(true)}
       />
       <PickerSheet<SelectOption<T>>
         visible={open}
@@ -47,6 +56,11 @@ export function SelectField<T extends string | number | null>({
         selectedKey={String(value)}
         onPick={(option) => onChange(option.value)}
         onClose={() => setOpen(false)}
+        footer={
+          createAction && (
+            <Button variant="secondary" icon="plus" label={createAction.label} onPress={createOption} />
+          )
+        }
       />
     </>
   );

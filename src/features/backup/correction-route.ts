@@ -26,6 +26,12 @@ export function correctionRoute(
       return editor('customers');
     case 'product.save':
       return editor('products');
+    case 'category.save':
+      return `/categories${query}`;
+    case 'stock.receive':
+      return `/inventory/receive${query}`;
+    case 'stock.adjust':
+      return tables.products.get(data.productId) ? `/inventory/${data.productId}${query}` : null;
     default:
       return null;
   }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { signOf } from '@/core/decimal';
 import { isDocumentEntry, type Entry } from '@/core/entries';
-import { normalisePhone } from '@/core/format/phone';
 import type { LedgerRow } from '@/core/ledger';
 import type { Customer } from '@/core/records';
 import { BlankState, FailedState, LoadingState, useToast } from '@/src/components/feedback';
@@ -14,11 +13,10 @@ import { documentRoute, paymentRoute } from '@/src/features/documents/routes';
 import { useVoid } from '@/src/features/documents/use-void';
 import { CustomerReminders } from '@/src/features/reminders/customer-reminders';
 import { useFormat } from '@/src/i18n';
-import { useBooks, useBooksState, useBusiness, useLatest, useMay, useToday } from '@/src/providers';
-import { useServices } from '@/src/services';
+import { useBooks, useBooksState, useLatest, useMay, useToday } from '@/src/providers';
 
+import { CallButton } from '../call-button';
 import { CustomerMissing } from '../customer-missing';
-import { digitsOf } from '../customer-search';
 import { BalanceCard } from './balance-card';
 import { EntryRow } from './entry-row';
 import { LedgerNotices } from './ledger-notices';
@@ -163,21 +161,5 @@ function Ledger({ customer, toRemind }: LedgerProps): ReactElement {
       {sheet && <LedgerSheets customer={customer} sheet={sheet} onChange={setSheet} />}
       {voidSheet}
     </Page>
-  );
-}
-
-function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const { sharing } = useServices();
-  const { country } = useBusiness();
-  return (
-    <IconButton
-      icon="phone-outline"
-      label={t('customers.ledger.call', { name })}
-      onPress={() =>
-        sharing.openLink(`tel:${normalisePhone(phone, country) ?? digitsOf(phone)}`).catch(toast.fail)
-      }
-    />
   );
 }

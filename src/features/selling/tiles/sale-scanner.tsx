@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Product } from '@/core/records';
 import { Sheet } from '@/src/components/feedback';
 import { Badge, Button, ListRow, Notice, RowGroup, ValueRow } from '@/src/components/ui';
+import { findProductsByBarcode } from '@/src/features/products/product-search';
 import { ScanSheet } from '@/src/features/scanner/scan-sheet';
 import { useFormat } from '@/src/i18n';
 import { useMay } from '@/src/providers';
@@ -14,7 +15,6 @@ import { addProduct, countItems, lineOfProduct, type Cart, type ChangeCart } fro
 import { EditLineSheet } from '../lines/edit-line-sheet';
 import { LineRow } from '../lines/line-row';
 import { NewLineSheet } from '../lines/new-line-sheet';
-import { productsWithCode } from './barcodes';
 
 interface SaleScannerProps {
   cart: Cart;
@@ -43,7 +43,7 @@ export function SaleScanner({ cart, bill, change, products, onClose }: SaleScann
   }
 
   function read(code: string): void {
-    const found = productsWithCode(products, code);
+    const found = findProductsByBarcode(products, code);
     if (!found[0]) setOutcome({ unknownCode: code });
     else if (found.length > 1) setOutcome({ choices: found });
     else add(found[0]);

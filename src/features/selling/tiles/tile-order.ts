@@ -3,7 +3,7 @@ import { compareText, type Day } from '@/core/dates';
 import type { Document, Product } from '@/core/records';
 import type { Books } from '@/src/data/books';
 import type { Table } from '@/src/data/state';
-import { foldText } from '@/src/hooks/search';
+import { listProductsByName } from '@/src/features/products/product-list';
 
 interface Ranking {
   productIds: string[];
@@ -44,26 +44,9 @@ export async function bestSellers(books: Books): Promise<string[]> {
   return stored.productIds;
 }
 
-let lastSorted: readonly Product[] = [];
-
-/** Each sale of a tracked item makes a new table, so the last sort is kept until a name changes. */
-function byName(products: Table<Product>): readonly Product[] {
-  const all = products.all();
-  if (
-    all.length !== lastSorted.length ||
-    lastSorted.some(({ id, name }) => products.get(id)?.name !== name)
-  ) {
-    lastSorted = all
-      .map((product) => ({ product, key: foldText(product.name) }))
-      .sort((first, second) => compareText(first.key, second.key))
-      .map(({ product }) => product);
-  }
-  return lastSorted;
-}
-
 /** The ids of what is on sale: the best sellers, then the rest by name. */
 export function tileOrder(products: Table<Product>, bestSellerIds: readonly string[]): Set<string> {
-  const ids = bestSellerIds.concat(byName(products).map(({ id }) => id));
+  const ids = bestSellerIds.concat(listProductsByName(products).map(({ id }) => id));
   return new Set(ids.filter((id) => products.get(id)?.deleted === false));
 }
 

@@ -3,13 +3,18 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { barcodeKey } from '@/core/catalog';
 import type { Decimal } from '@/core/decimal';
 import type { Product } from '@/core/records';
 import { BlankState } from '@/src/components/feedback';
 import { SearchBox } from '@/src/components/forms';
 import { Column, ItemList, Row } from '@/src/components/layout';
 import { Button, IconButton } from '@/src/components/ui';
+import { CategoryChips } from '@/src/features/categories/category-chips';
+import {
+  findProductsByBarcode,
+  getProductSearchText,
+  parseProductQuery,
+} from '@/src/features/products/product-search';
 import { useSearch } from '@/src/hooks';
 import { useFormat } from '@/src/i18n';
 import { useBooksState, useLatest } from '@/src/providers';
@@ -29,8 +34,6 @@ import {
 } from '../cart/cart';
 import { EditLineSheet } from '../lines/edit-line-sheet';
 import { NewLineSheet, type NewLine } from '../lines/new-line-sheet';
-import { isBarcodeLike, productsWithCode } from './barcodes';
-import { CategoryChips } from './category-chips';
 import { ProductTile } from './product-tile';
 import { SaleScanner } from './sale-scanner';
 import { inTileOrder } from './tile-order';
@@ -42,7 +45,6 @@ interface TilePaneProps {
   order: ReadonlySet<string>;
 }
 
-const searchText = ({ name, barcode }: Product): string => `${name} ${barcodeKey(barcode ?? '')}`;
 const keyOf = ({ id }: Product): string => id;
 
 /** Every way of adding a line: tiles, search, the scanner and the keyboard. */
@@ -65,7 +67,7 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
     () => (filter ? products.filter((product) => product.categoryId === filter) : products),
     [products, filter],
   );
-  const { matches } = useSearch(shown, query, searchText);
+  const { matches } = useSearch(shown, query, getProductSearchText);
 
   const add = useLatest((product: Product) => {
     phone.haptic('tick');
@@ -84,11 +86,11 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
     [cart, bill.currency, format, add, step],
   );
 
-  const typeItem = (): void => setNewLine(isBarcodeLike(query) ? { barcode: query } : { name: query });
+  const typeItem = (): void => setNewLine(parseProductQuery(query));
 
   /** A handheld scanner types its code here, and then Enter. */
   function addByCode(code: string): void {
-    const [product, another] = productsWithCode(products, code);
+    const [product, another] = findProductsByBarcode(products, code);
     if (!product || another) return;
     add(product);
     setTyped('');

@@ -1,0 +1,1 @@
+export { StockHistoryScreen as default } from '@/src/features/inventory/stock-history-screen';
