@@ -103,3 +103,14 @@ test('whatever the formatter writes reads back, in every language and country', 
     { seed: 1, numRuns: 3000 },
   );
 });
+
+test.each(['Rp1.450.000,-', '1,450,000.-', '1.450.000,--'])('the dash in %s is not a minus sign', (text) => {
+  expect(parseAmount(text, 'money')).toBe('1450000.00');
+});
+
+test.each(['٢٥٫٥ ج.م', '25.5 ر.س.', '25,50 DH'])(
+  'the local currency abbreviation in %s is ignored',
+  (text) => {
+    expect(parseAmount(text, 'money')).toBe('25.50');
+  },
+);

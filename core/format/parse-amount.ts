@@ -41,14 +41,15 @@ function isCurrencyWord(word: string): boolean {
   currencyWords ??= new Set(
     CURRENCY_CODES.map(currencyOf)
       .flatMap(({ code, symbol, foreignSymbol }) => [code, symbol, foreignSymbol])
-      .concat('N', 'Sh', 'Shs', 'Kshs', 'Tshs', 'CFA', '₵', '₨', '﷼')
+      .concat('N', 'Sh', 'Shs', 'Kshs', 'Tshs', 'CFA', '₵', '₨', '﷼', 'DH', 'DA')
+      .concat('ج.م', 'ر.س', 'د.إ', 'د.م', 'د.ج', 'د.ع', 'جنيه', 'ريال', 'درهم', 'دينار')
       .map((text) => text.toLowerCase().replace(/[\s.]/g, '')),
   );
   return currencyWords.has(word);
 }
 
-/** The digits and marks of a number, and its sign. Null if anything but a sign or a unit stands around them. */
-function unwrap(text: string, kind: AmountKind): { body: string; negative: boolean } | null {
+/** The digits and marks of a number, and its sign. Null if anything but a sign or a unit surrounds them. */
+function extractNumber(text: string, kind: AmountKind): { body: string; negative: boolean } | null {
   const plain = latinDigits(withoutDirectionMarks(text))
     .toLowerCase()
     .replace(/\s+/g, ' ')
@@ -56,7 +57,8 @@ function unwrap(text: string, kind: AmountKind): { body: string; negative: boole
     .replace(/،/g, ',')
     .replace(/٫/g, '.')
     .replace(/[−–]/g, '-')
-    .replace(/\/[=-] ?$/, '');
+    // `500/-` and `500,-` mean "no cents": that dash is not a minus sign.
+    .replace(/(?:\/[=-]|[.,]--?) ?$/, '');
   const [, before = '', body, after = ''] = AROUND_NUMBER.exec(plain) ?? [];
   if (!body) return null;
 
@@ -91,7 +93,7 @@ function findMark(body: string, kind: AmountKind, usualMark?: DecimalMark): stri
 export function parseAmount(text: string, kind: AmountKind, options: ParseOptions = {}): Decimal | Problem {
   const trimmed = text.trim();
   if (trimmed === '') return problem('required');
-  const number = trimmed.length <= LONGEST_TEXT ? unwrap(trimmed, kind) : null;
+  const number = trimmed.length <= LONGEST_TEXT ? extractNumber(trimmed, kind) : null;
   if (!number) return problem('bad_number');
 
   const mark = trimmed.includes('٫')

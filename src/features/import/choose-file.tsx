@@ -21,7 +21,7 @@ import { useServices } from '@/src/services';
 import type { PickedFile } from '@/src/services/pickers';
 
 import type { OpenFile } from './file-review';
-import { encodingSamples, type Encoding } from './file/read-csv';
+import { getEncodingSamples, type Encoding } from './file/decode-text';
 import { readSheets } from './file/read-file';
 import { IMPORT_LIMITS, MOST_FILE_BYTES } from './file/sheet';
 import { SheetPicture } from './sheet-picture';
@@ -114,7 +114,7 @@ export function ChooseFile({ kind, onKind, onOpen }: ChooseFileProps): ReactElem
           onClose={() => setFailure(null)}
         >
           <RowGroup>
-            {encodingSamples(oldFile.bytes).map(({ encoding, sample }) => (
+            {getEncodingSamples(oldFile.bytes).map(({ encoding, sample }) => (
               <MenuRow
                 key={encoding}
                 icon="translate"

@@ -6,6 +6,7 @@ import { parseAmount, type DecimalMark } from '@/core/format/parse-amount';
 import { normalisePhone } from '@/core/format/phone';
 import type { Remark } from '@/src/features/import/plan/remarks';
 import { fold, wordSet } from '@/src/features/import/table/cells';
+import { readDay } from '@/src/features/import/table/days';
 import { onSide } from '@/src/features/import/table/numbers';
 
 export interface Typist {
@@ -34,7 +35,8 @@ const LONGEST_LINE = 300;
 const CHAT_STAMP = /^\[[^\]]*\d:\d\d[^\]]*\][^:]*:/;
 /** `12.` and `12 -` count the lines, but in `500 - Ada` the number is the amount. */
 const BULLET = /^\s*(?:[-*•·–]|\(?\d{1,5}\s?[.)]|\d{1,3}(?<!00)\s?[\t,;:-])\s*(?=["*]?\p{L})/u;
-const DATE = /\b(?:\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\1(?:\d{4}|\d\d))(?![\d.-]?\d)/;
+const DATE = /\b(?:\d{4}[/-]\d\d[/-]\d\d|\d\d?([./-])\d\d?\1(?:\d{4}|\d\d))(?![\d.-]?\d)/;
+const NAMED_MONTH_DATE = /\b\d\d?[ -]\p{L}{3,10}[.,]?[ -]20\d\d\b/u;
 const DOTTED_PHONE = /\b0\d(?:[.-]\d\d){4}\b/;
 /** What stands between the parts of a line. A comma between digits is left for `splitAtCommas`. */
 const SEPARATOR =
@@ -72,7 +74,8 @@ function readAmount(text: string, { usualMark }: Typist): Decimal | Problem {
 
 /** `500,08031234567` is two values, and `1,500` is one. */
 function splitAtCommas(word: string, typist: Typist): string[] {
-  if (!/\d{7}/.test(word) || typeof readAmount(word, typist) === 'string') return [word];
+  const isOneAmount = !/^[+0]/.test(word) && typeof readAmount(word, typist) === 'string';
+  if (!/\d{7}/.test(word) || isOneAmount) return [word];
   return word.replace(/,(?=\d{7})|(?<=\d{7}),/g, ` ${BREAK} `).split(' ');
 }
 
@@ -140,8 +143,14 @@ function numberedNameLength(words: readonly string[]): number {
   return end > 0 && hasDigit(name) && digitsIn(name) < 3 && /\p{L}{2}/u.test(name) ? end : 0;
 }
 
+function findDate(text: string): string {
+  const numeric = DATE.exec(text.replace(DOTTED_PHONE, ''))?.[0];
+  const named = NAMED_MONTH_DATE.exec(text)?.[0] ?? '';
+  return numeric ?? (readDay(named, 'dayFirst') ? named : '');
+}
+
 export function readPastedLine(written: string, typist: Typist): PastedLine {
-  const unread = (code: Remark['code']): PastedLine => ({
+  const rejectLine = (code: Remark['code']): PastedLine => ({
     name: written.trim().slice(0, 100),
     amount: '',
     phone: '',
@@ -149,17 +158,19 @@ export function readPastedLine(written: string, typist: Typist): PastedLine {
     notes: [],
     fault: { code },
   });
-  if (written.length > LONGEST_LINE) return unread('unclear');
+  if (written.length > LONGEST_LINE) return rejectLine('unclear');
 
   const text = latinDigits(withoutDirectionMarks(written)).replace(CHAT_STAMP, '').replace(BULLET, '');
-  const since = DATE.exec(text.replace(DOTTED_PHONE, ''))?.[0] ?? '';
+  const since = findDate(text);
   const words = wordsOf(since ? text.replace(since, BREAK) : text, typist);
   const plain = readingsOf(words, typist);
   const nameLength = plain.length > 0 ? 0 : numberedNameLength(words);
   const [figures, ...others] = nameLength > 0 ? readingsOf(words.slice(nameLength), typist) : plain;
   if (!figures || others.length > 0) {
     const numbers = words.filter(hasDigit);
-    return unread(numbers.length === 0 || (!figures && isPhone(numbers, typist)) ? 'noAmount' : 'unclear');
+    return rejectLine(
+      numbers.length === 0 || (!figures && isPhone(numbers, typist)) ? 'noAmount' : 'unclear',
+    );
   }
 
   const parts = [...words.slice(0, nameLength), ...figures.rest].join(' ').split(BREAK);

@@ -9,6 +9,6 @@ test('a large workbook is read with no Worker', async () => {
 });
 
 test('UTF-16 is read where the built-in decoder knows only UTF-8', async () => {
-  const [sheet] = await readSheets(new Uint8Array(Buffer.from('\ufeffسكر\t750', 'utf16le')));
+  const [sheet] = await readSheets(new Uint8Array(Buffer.from('\ufeffسكر\t750', 'utf16le')), 'utf-16le');
   expect(sheet.rows).toEqual([['سكر', '750']]);
 });

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { refusalOf } from '@/test/support/test-shop';
 import { workbook } from '@/test/support/workbook';
 
-import { encodingSamples } from './read-csv';
+import { getEncodingSamples } from './decode-text';
 import { readSheets } from './read-file';
 import { IMPORT_LIMITS, MOST_UNZIPPED_BYTES } from './sheet';
 
@@ -20,7 +20,7 @@ describe('a CSV file', () => {
     ['semicolons and Windows line ends', 'Name;Balance\r\nJosé;12'],
     ['tabs and old Mac line ends', 'Name\tBalance\rJosé\t12'],
     ['a byte-order mark', '\ufeff"Name","Balance"\n"José","12"'],
-    ['UTF-16', Buffer.from('\ufeffName\tBalance\r\nJosé\t12', 'utf16le')],
+    ['NUL padding', 'Name,Balance\nJosé\0\0,12'],
   ])('reads with %s', async (_, file) => {
     expect(await rowsOf(file)).toEqual(ROWS);
   });
@@ -32,16 +32,22 @@ describe('a CSV file', () => {
     ]);
   });
 
-  test('in an old encoding is read only once that is named', async () => {
-    const file = Buffer.from('Name,Balance\nJosé,12', 'latin1');
-    expect(await refusalOf(rowsOf(file))).toBe('file_not_utf8');
-    expect(encodingSamples(file)).toEqual([{ encoding: 'windows-1252', sample: 'José' }]);
-    expect(encodingSamples(Buffer.from('é;ÓßÑ;5', 'latin1')).map(({ sample }) => sample)).toEqual([
-      'ÓßÑ',
-      'سكر',
-    ]);
-    expect(await rowsOf(file, 'windows-1252')).toEqual(ROWS);
-    expect(await rowsOf([0xd3, 0xdf, 0xd1, 0x2c, 0x35], 'windows-1256')).toEqual([['سكر', '5']]);
+  describe.each([
+    ['windows-1252', 'Muñoz', Buffer.from('5,Muñoz', 'latin1')],
+    ['windows-1256', 'سكر', Buffer.from([0x35, 0x2c, 0xd3, 0xdf, 0xd1])],
+    ['utf-16le', 'रमेश', Buffer.from('\ufeff5\tरमेश', 'utf16le')],
+  ])('in %s', (encoding, name, file) => {
+    test('is refused until an encoding is selected', async () => {
+      expect(await refusalOf(rowsOf(file))).toBe('file_not_utf8');
+    });
+
+    test('offers a readable sample for that encoding', () => {
+      expect(getEncodingSamples(file)).toContainEqual({ encoding, sample: name });
+    });
+
+    test('reads once that encoding is selected', async () => {
+      expect(await rowsOf(file, encoding)).toEqual([['5', name]]);
+    });
   });
 
   test('keeps quoted cells whole across its chunks', async () => {
@@ -70,6 +76,11 @@ describe('a workbook', () => {
       ['', ''],
       ['', 'Tea'],
     ]);
+  });
+
+  test('keeps an error cell as text', async () => {
+    const rows = '<row r="1"><c r="A1" t="e"><f>1/0</f><v>#DIV/0!</v></c></row>';
+    expect(await rowsOf(workbook({ Items: rows }))).toEqual([['#DIV/0!']]);
   });
 
   test('gives every sheet, with numbers and text apart', async () => {

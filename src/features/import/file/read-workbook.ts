@@ -5,7 +5,7 @@ import { Refusal, problem, refuse } from '@/core/errors';
 
 import { giveWay } from '../slices';
 import { MOST_UNZIPPED_BYTES, checkRowCount, type Cell, type Sheet } from './sheet';
-import { piecesOf, sharedStringsIn, sheetOf } from './sheet-pieces';
+import { buildSheet, piecesOf, sharedStringsIn } from './sheet-pieces';
 
 const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 const STRINGS = /^xl\/sharedStrings[^/]*\.xml$/i;
@@ -43,7 +43,7 @@ async function read(bytes: Uint8Array): Promise<Sheet[]> {
     }
   }
 
-  const blanks = partsLike(SHEET).map(([path]) => [path, sheetOf('', 0, [])]);
+  const blanks = partsLike(SHEET).map(([path]) => [path, buildSheet('', 0, [])]);
   const blankWorkbook: Unzipped = Object.fromEntries([...partsLike(FRAME), ...blanks]);
   const sheets: Sheet[] = [];
   for (const [path, part] of partsLike(SHEET)) {
@@ -52,7 +52,7 @@ async function read(bytes: Uint8Array): Promise<Sheet[]> {
       await giveWay();
       // Uncompressed, since the reader would inflate a large part in a Worker, which Hermes lacks.
       const small = zipSync(
-        { ...blankWorkbook, [path]: sheetOf(piece, sheet.rows.length, strings) },
+        { ...blankWorkbook, [path]: buildSheet(piece, sheet.rows.length, strings) },
         { level: 0 },
       );
       // A sheet that is a chart comes with no data at all.

@@ -12,6 +12,8 @@ const LONGEST_PIECE = 32 * PIECE_BYTES;
 const END_OF_DATA = /<\/(?:\w+:)?sheetData>|sheetData\s?\/>/;
 const SHARED_STRING = /<(?:\w+:)?si(?:\s[^<>]*?)?(?:\/>|>([^]*?)<\/(?:\w+:)?si>)/g;
 const SHARED_CELL = /\st="s"([^<>/]*>)\s*<(?:\w+:)?v>(\d+)<\/(?:\w+:)?v>/g;
+/** The reader returns an error cell such as `#DIV/0!` as empty, which would silently drop a balance. */
+const ERROR_CELL = /(<(?:\w+:)?c\s(?:[^<>]*?\s)?)t="e"/g;
 const ADDRESS = /(<(?:\w+:)?(?:row|c)\s(?:[^<>]*?\s)?r="[A-Z]*)(\d+)/g;
 /** A value beyond column ZZ or row 99,999. The reader would fill in every empty cell up to it. */
 const FAR_CELL = /[<:]c [^<>]*?\br="(?:[A-Z]{3}\d+|[A-Z]+\d{6,})"[^<>/]*>\s*<(?!\/)|\sr="\d{8}/;
@@ -41,16 +43,20 @@ export function sharedStringsIn(piece: string): string[] {
   return Array.from(piece.matchAll(SHARED_STRING), ([, xml = '']) => xml);
 }
 
-/** A sheet of these rows, which holds its own text and is numbered as if the rows before it were not there. */
-export function sheetOf(rows: string, rowsBefore: number, strings: readonly string[]): Uint8Array {
+/** A standalone worksheet of `rows`, with shared strings inlined and `rowOffset` subtracted from row numbers. */
+export function buildSheet(rows: string, rowOffset: number, strings: readonly string[]): Uint8Array {
   if (FAR_CELL.test(rows)) refuse('workbook_too_large');
   let length = rows.length;
-  const stringAt = (at: string): string => {
-    const xml = strings[Number(at)] ?? '';
+  const getString = (index: string): string => {
+    const xml = strings[Number(index)] ?? '';
     return (length += xml.length) > LONGEST_PIECE ? refuse('workbook_too_large') : xml;
   };
-  const own = rows
-    .replace(ADDRESS, (_, start: string, row: string) => start + (Number(row) - rowsBefore))
-    .replace(SHARED_CELL, (_, rest: string, at: string) => ` t="inlineStr"${rest}<is>${stringAt(at)}</is>`);
-  return strToU8(`<worksheet><sheetData>${own}</sheetData></worksheet>`, true);
+  const sheetData = rows
+    .replace(ADDRESS, (_, start: string, row: string) => start + (Number(row) - rowOffset))
+    .replace(ERROR_CELL, '$1t="str"')
+    .replace(
+      SHARED_CELL,
+      (_, rest: string, index: string) => ` t="inlineStr"${rest}<is>${getString(index)}</is>`,
+    );
+  return strToU8(`<worksheet><sheetData>${sheetData}</sheetData></worksheet>`, true);
 }

@@ -19,6 +19,17 @@ test.each([
   ['Dr and Cr', 'Party name,Phone,Balance\nAda,08031234567,"1,480.75 Dr"\nMusa,,20 Cr'],
   ['a column of Dr and Cr', 'Name,Phone,Balance,Type\nAda,08031234567,1480.75,Dr\nMusa,,20,CR'],
   ['debit and credit', 'Name,Phone,Debit,Credit\nAda,08031234567,1500,19.25\nMusa,,-,20'],
+  ['float noise', 'Name,Phone,Balance\nAda,08031234567,1480.7500000000002\nMusa,False,-19.999999999999996'],
+  [
+    'a header of two rows',
+    'Name,Phone,Closing balance,\n,,Debit,Credit\nAda,08031234567,1480.75,\nMusa,,,20',
+  ],
+  [
+    'opening and closing column pairs',
+    'Name,Phone,Opening balance,,Closing balance,\n,,Debit,Credit,Debit,Credit\nAda,08031234567,7,,1480.75,\nMusa,,,8,,20',
+  ],
+  ['a subtotal', `${FILE}\nTotal for Musa,,-20`],
+  ['a salutation of Dr', 'Salutation,Name,Phone,Balance\nDr.,Ada,08031234567,1480.75\nDr.,Musa,,-20'],
   [
     'titles, totals and gaps',
     `Debtors\n,,\n${FILE}\n\nName,Phone,Balance\nTOTAL,,1460.75\n\nPrinted on 7 January`,
@@ -40,6 +51,34 @@ test.each([
 ])('the name is put together from %j', async (file) => {
   const shop = await importingShop();
   expect((await shop.plan('customers', file)).rows[0].name).toBe('Ada Obi');
+});
+
+test('a middle name is part of the name', async () => {
+  const shop = await importingShop();
+  const { rows } = await shop.plan('customers', 'First Name,Middle Name,Last Name\nAda,Ngozi,Obi');
+  expect(rows[0].name).toBe('Ada Ngozi Obi');
+});
+
+test('a name that starts with Total is a customer', async () => {
+  const shop = await importingShop();
+  expect((await shop.plan('customers', `${FILE}\nTotal Energies,,90`)).groups.add).toHaveLength(3);
+});
+
+test.each([
+  ['+234 803 123 4567 ::: 0805 765 4321', '+234 803 123 4567'],
+  ['08031234567/08057654321', '08031234567'],
+  ['Mobile: (650) 555-3311', '(650) 555-3311'],
+  ['030/1234567 x12', '030/1234567 x12'],
+])('the phone cell %j imports as %j', async (cell, expected) => {
+  const shop = await importingShop();
+  await shop.bring('customers', `Name,Phone\nAda,${cell}`);
+  expect(shop.named('customers', 'Ada').phone).toBe(expected);
+});
+
+test('the first of several email addresses is imported', async () => {
+  const shop = await importingShop();
+  await shop.bring('customers', 'Name,Email\nAda,"ada@example.com, shop@example.com"');
+  expect(shop.named('customers', 'Ada').email).toBe('ada@example.com');
 });
 
 test('a bad row is skipped with its number and reason, and the rest come in', async () => {

@@ -23,26 +23,26 @@ interface CustomerValues extends Identity {
 
 type CustomerRow = Candidate<CustomerValues, Customer>;
 
-function nameIn(reader: RowReader): string {
+function readName(reader: RowReader): string {
   const [name, first, last] = [reader.text('name'), reader.text('firstName'), reader.text('lastName')];
   // Beside `Prénom` or `Apellido` alone, the name column holds the other half of the name.
   const isWhole =
     (reader.has('firstName') && reader.has('lastName')) || ` ${name} `.includes(` ${first || last} `);
-  const parts = name !== '' && isWhole ? [name] : [first, name, last];
+  const parts = name !== '' && isWhole ? [name] : [first, name, reader.text('middleName'), last];
   return parts.filter(Boolean).join(' ') || reader.text('company');
 }
 
 function balanceIn(reader: RowReader): Decimal | null {
   if (reader.has('balance')) {
-    const balance = reader.amount('balance');
-    return balance && onSide(balance, reader.value('side'));
+    const balance = reader.readAmount('balance');
+    return balance && onSide(balance, reader.readValue('side'));
   }
-  const [debit, credit] = [reader.amount('debit'), reader.amount('credit')];
+  const [debit, credit] = [reader.readAmount('debit'), reader.readAmount('credit')];
   return (debit ?? credit) && subtractMoney(debit ?? NO_MONEY, unsigned(credit ?? NO_MONEY));
 }
 
 function sinceIn(reader: RowReader, today: Day): Day {
-  const text = reader.value('since');
+  const text = reader.readValue('since');
   const day = text === '' ? today : readDay(text, reader.spelling.order ?? 'dayFirst');
   if (day && day <= today) return day;
   reader.notes.push({ code: day ? 'futureDate' : 'badDate', text });
@@ -101,11 +101,11 @@ export async function customerImporter(shop: Shop): Promise<Importer<CustomerVal
     read(reader) {
       const phone = reader.code('phone') ?? reader.code('otherPhone');
       return {
-        name: nameIn(reader),
+        name: readName(reader),
         code: codeOf({ phone }),
         phone,
-        email: reader.checked('email', reader.value('email')),
-        creditLimit: reader.amount('creditLimit', field.money),
+        email: reader.checked('email', reader.readValue('email')),
+        creditLimit: reader.readAmount('creditLimit', field.money),
         balance: balanceIn(reader),
       };
     },

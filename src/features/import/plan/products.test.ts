@@ -107,3 +107,9 @@ test("a workbook's numbers are exact and never in doubt", async () => {
     ['1500.00', null, '0'],
   ]);
 });
+
+test('a quantity may have a unit', async () => {
+  const shop = await importingShop();
+  await shop.bring('products', 'Item,Price,Qty\nSoap,500,12 pcs\nBeans,300,2.5kg');
+  expect(shop.list('products', 'stockQty').flat()).toEqual(['12', '2.5']);
+});

@@ -50,9 +50,9 @@ function categoryIn(reader: RowReader, isList: boolean): string | null {
 }
 
 function stockIn(reader: RowReader): Decimal | null {
-  const tracked = reader.value('tracked');
+  const tracked = reader.readValue('tracked');
   const isUntracked = reader.has('tracked') && (tracked === '' || tracked === '0' || NO.has(fold(tracked)));
-  return isUntracked ? null : reader.amount('stock');
+  return isUntracked ? null : reader.readAmount('stock');
 }
 
 function productReader(listsCategories: boolean): (reader: RowReader) => ProductValues {
@@ -72,11 +72,11 @@ function productReader(listsCategories: boolean): (reader: RowReader) => Product
   }
 
   return (reader) => {
-    const options = OPTION_FIELDS.map((option) => reader.value(option)).filter(Boolean);
+    const options = OPTION_FIELDS.map((option) => reader.readValue(option)).filter(Boolean);
     // A variant's row often leaves out what it shares with the product above it.
     lastTitle = reader.text('name') || (options.length > 0 ? lastTitle : '');
     const name = variantName(lastTitle, options);
-    const price = reader.amount('price', field.money);
+    const price = reader.readAmount('price', field.money);
     const category = categoryIn(reader, listsCategories);
     if (category && (options.length > 0 || price === null)) categoryOfTitle.set(lastTitle, category);
     const barcode = barcodeIn(reader, name);
@@ -85,14 +85,14 @@ function productReader(listsCategories: boolean): (reader: RowReader) => Product
       code: codeOf({ barcode }),
       price,
       barcode,
-      cost: reader.amount('cost', field.money),
+      cost: reader.readAmount('cost', field.money),
       category:
         category ??
         categoryOfTitle.get(lastTitle) ??
         categoryOfTitle.get(name.split(VARIANT_MARK)[0] ?? '') ??
         null,
       stock: stockIn(reader),
-      reorderLevel: reader.amount('reorderLevel', field.stockLevel),
+      reorderLevel: reader.readAmount('reorderLevel', field.stockLevel),
     };
   };
 }

@@ -5,9 +5,9 @@ import type { Problem } from '@/core/errors';
 import { field as rules, findProblem } from '@/core/fields';
 
 import type { Cell } from '../file/sheet';
-import { textOf, valueOf } from '../table/cells';
-import { AMOUNT_FIELDS, QUANTITY_FIELDS, type Columns, type Field } from '../table/fields';
-import { readNumber } from '../table/numbers';
+import { getFirstEmail, getFirstPhone, textOf, valueOf } from '../table/cells';
+import { AMOUNT_FIELDS, PHONE_FIELDS, QUANTITY_FIELDS, type Columns, type Field } from '../table/fields';
+import { normalizeNumber, readNumber } from '../table/numbers';
 import type { Spelling } from '../table/spelling';
 import type { TableRow } from '../table/table';
 import type { Remark } from './remarks';
@@ -33,9 +33,10 @@ export class RowReader {
   ) {
     this.number = row.number;
     this.notes = [...(row.notes ?? [])];
-    this.fault = row.fault;
     const id = this.text('id');
     this.ownId = id === '' ? undefined : rules.id.safeParse(id).data;
+    // A row with a record id is a record, even if its name resembles a subtotal.
+    this.fault = this.ownId && row.fault?.code === 'total' ? undefined : row.fault;
   }
 
   /** The first reason stands. */
@@ -52,9 +53,12 @@ export class RowReader {
     return this.ownId ? text : text.replace(/[\s\u200b]+/g, ' ').trim();
   }
 
-  value(field: Field): string {
+  readValue(field: Field): string {
     if (!this.has(field)) return '';
-    return this.ownId ? this.text(field) : valueOf(this.cell(field));
+    if (this.ownId) return this.text(field);
+    const text = valueOf(this.cell(field));
+    if (PHONE_FIELDS.includes(field)) return getFirstPhone(text);
+    return field === 'email' ? getFirstEmail(text) : text;
   }
 
   /** What stands for a row that has no name. */
@@ -67,8 +71,8 @@ export class RowReader {
     return problem ? this.reject(field, text, problem) : text || null;
   }
 
-  amount(field: Field, rule?: z.ZodType): Decimal | null {
-    const text = this.value(field);
+  readAmount(field: Field, rule?: z.ZodType): Decimal | null {
+    const text = normalizeNumber(this.readValue(field), field);
     if (text === '') return null;
     const mark = typeof this.cell(field) === 'number' ? '.' : (this.spelling.marks[field] ?? '.');
     const read = readNumber(text, QUANTITY_FIELDS.includes(field) ? 'quantity' : 'money', mark);
@@ -78,7 +82,7 @@ export class RowReader {
 
   /** A barcode or a phone number, of which every digit counts. */
   code(field: Field): string | null {
-    const [cell, text] = [this.cell(field), this.value(field)];
+    const [cell, text] = [this.cell(field), this.readValue(field)];
     // Saved again as a workbook, 4.6347E+11 becomes the number 463470000000.
     const isRounded = typeof cell === 'number' && (cell >= FIRST_INEXACT || /^\d{6}0{6,}$/.test(text));
     const isKeptAsText = typeof cell === 'string' && cell.startsWith("'");

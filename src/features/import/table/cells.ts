@@ -1,11 +1,11 @@
-import { withoutDirectionMarks } from '@/core/format/digits';
+import { latinDigits, withoutDirectionMarks } from '@/core/format/digits';
 import { unguardText } from '@/src/features/export/text-guard';
 
 import type { Cell } from '../file/sheet';
 import words from './words.json';
 
 /** What people and programs write in a cell to say that it is empty. */
-const NOTHING = /^(?:\p{Sc}?\s*[-–—]+|n\/a|na|null|none|nil|\\N)$/iu;
+const NOTHING = /^(?:\p{Sc}?\s*[-–—]+|n\/a|na|null|none|nil|false|\\N)$/iu;
 
 export function textOf(cell: Cell | undefined): string {
   // A workbook holds binary fractions: 0.3 may arrive as 0.30000000000000004.
@@ -43,4 +43,17 @@ export function sideOf(text: string): 'debit' | 'credit' | null {
   const word = fold(text);
   if (DEBIT.has(word)) return 'debit';
   return CREDIT.has(word) ? 'credit' : null;
+}
+
+const PHONE_NUMBER = /[+(]*\d(?:[ ().-]*\d){6,}/g;
+
+/** The first number of a cell that lists several or labels them, such as `Mobile: 0803 123 4567 / 0805 765 4321`. */
+export function getFirstPhone(text: string): string {
+  const [first, ...others] = latinDigits(text).match(PHONE_NUMBER) ?? [];
+  return first && (others.length > 0 || text.includes(':')) ? first : text;
+}
+
+/** The first address of a cell that lists several. */
+export function getFirstEmail(text: string): string {
+  return text.split(/[\s,;<>]+/).find((part) => part.includes('@')) ?? text;
 }

@@ -7,6 +7,7 @@ export const FIELDS = {
     'email',
     'creditLimit',
     'firstName',
+    'middleName',
     'lastName',
     'company',
     'otherPhone',
@@ -38,6 +39,7 @@ export type Field = (typeof FIELDS)[ImportKind][number];
 export type Columns = Partial<Record<Field, number>>;
 
 export const NAME_FIELDS: readonly Field[] = ['name', 'firstName', 'lastName', 'company'];
+export const PHONE_FIELDS: readonly Field[] = ['phone', 'otherPhone'];
 export const OPTION_FIELDS: readonly Field[] = ['option1', 'option2', 'option3'];
 export const BALANCE_FIELDS: readonly Field[] = ['balance', 'debit', 'credit', 'side', 'since'];
 export const PREMIUM_FIELDS: readonly Field[] = ['cost', 'category', 'stock', 'reorderLevel', 'tracked'];

@@ -17,6 +17,7 @@ test.each([
   'Balance due,Mobile no.,Customer',
   'Saldo,Teléfono,Nombre',
   'Solde,Téléphone,Nom',
+  'Total Receivable,Phone 1 - Value,Complete Name',
   'Dívida,Celular,Nome',
   'الرصيد,رقم الهاتف,الاسم',
   'बकाया राशि,मोबाइल नंबर,नाम',
@@ -48,6 +49,8 @@ test.each([
     'name - - price reorderLevel -',
   ],
   ['Supplier name,Description,Item,Cost,Purchase price', '- - name cost -'],
+  ['Nama,Min Stok,Stok Saat Ini', 'name reorderLevel stock'],
+  ["Libellé,Quantité d'alerte,Qté", 'name reorderLevel stock'],
   ['Name,Option1 Name,Option1 Value,Option2 Value,Price', 'name - option1 option2 price'],
 ])('near misses in %s', async (header, fields) => {
   expect(await guessed('products', withRow(header))).toBe(fields);
@@ -59,6 +62,18 @@ test.each([
   ['no header over the names', 'customers', ',Current,1 - 30,Total\nAda,5,5,10', 'name - - balance'],
   ['money paid alone is no debt', 'customers', 'Name,Paid\nAda,5', 'name -'],
   ['credit alone is a debt', 'customers', 'Name,Credit\nAda,5', 'name balance'],
+  ['an account name is no balance', 'customers', 'Name,Accounts Receivable\nAda,Trade debtors', 'name -'],
+  ['an exchange rate is no balance', 'customers', 'Name,Opening Balance Exchange Rate\nAda,1.00', 'name -'],
+  ['the remainder is the debt', 'customers', 'Nom,Montant,Versé,Reste\nAwa,15,5,10', 'name - - balance'],
+  [
+    'a mobile outranks a landline',
+    'customers',
+    'Name,Phone,MobilePhone\nAda,01234,0803',
+    'name otherPhone phone',
+  ],
+  ['a contact that is a phone', 'customers', 'Name,Contact\nAda,08031234567', 'name phone'],
+  ['a contact that is a person', 'customers', 'Name,Contact\nAcme,Ada Obi', 'name -'],
+  ['barcodes among short codes', 'products', 'Code,Name\n5012345678900,Tea\n1031,Rice', 'barcode name'],
   ['a code that is a barcode', 'products', 'SKU,Name\n5012345678900,Tea', 'barcode name'],
   ['a code that is not', 'products', 'SKU,Name\ntea-1,Tea', '- name'],
 ])('by its values: %s', async (_, kind, file, fields) => {

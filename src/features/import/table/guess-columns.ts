@@ -1,32 +1,35 @@
 import { latinDigits } from '@/core/format/digits';
 
-import { fold, sideOf, valueOf, wordSet } from './cells';
+import { fold, getFirstPhone, sideOf, valueOf, wordSet } from './cells';
 import { readDay } from './days';
 import {
   NAME_FIELDS,
+  NUMBER_FIELDS,
   OPTION_FIELDS,
+  PHONE_FIELDS,
   hasAny,
   without,
   type Columns,
   type Field,
   type ImportKind,
 } from './fields';
-import { matchHeader } from './headers';
-import { isNumber } from './numbers';
+import { matchHeader, type HeaderMatch } from './headers';
+import { isNumber, normalizeNumber } from './numbers';
 import type { Table } from './table';
 import words from './words.json';
 
 const SAMPLE_SIZE = 20;
 const CODE = wordSet(words.values.code);
+const CONTACT = wordSet(words.values.contact);
 const ON_CREDIT = wordSet(words.values.onCredit);
-/** A second column of the same kind goes to the next field of its family. */
-const FAMILIES: readonly (readonly Field[])[] = [['phone', 'otherPhone'], OPTION_FIELDS];
+/** A second column of the same kind goes to the next field of its group. */
+const FIELD_GROUPS: readonly (readonly Field[])[] = [PHONE_FIELDS, OPTION_FIELDS];
 
 const LOOKS_LIKE = {
   email: (text) => /^\S+@\S+$/.test(text),
   side: (text) => sideOf(text) !== null,
   since: (text) => !isNumber(text) && readDay(text, 'dayFirst') !== null,
-  phone: (text) => /^\+?\(?(\d[ ()-]{0,2}){9,15}$/.test(latinDigits(text)),
+  phone: (text) => /^\+?\(?(\d[ ()-]{0,2}){9,15}$/.test(latinDigits(getFirstPhone(text))),
   barcode: (text) => /^\d{8,14}$/.test(text),
   name: (text) => /\p{L}/u.test(text) && !isNumber(text),
   balance: isNumber,
@@ -48,20 +51,24 @@ export function sampleOf({ rows }: Table, column: number, size = SAMPLE_SIZE): s
   return sample;
 }
 
-function byHeader(table: Table, kind: ImportKind): Columns {
-  const claims = table.headers
+/** Whether a column's values support its header. `Accounts receivable` may hold an account name, not an amount. */
+function isPlausible({ field, exact }: HeaderMatch, sample: readonly string[]): boolean {
+  const needsNumbers = field === 'stock' || (!exact && NUMBER_FIELDS.includes(field));
+  return needsNumbers ? sample.some((text) => isNumber(normalizeNumber(text, field))) : sample.length > 0;
+}
+
+function guessFromHeaders(table: Table, kind: ImportKind): Columns {
+  const matches = table.headers
     .flatMap((header, column) => {
       const match = matchHeader(header, kind);
-      const sample = match ? sampleOf(table, column) : [];
-      const isUseless = sample.length === 0 || (match?.field === 'stock' && !sample.some(isNumber));
-      return match && !isUseless ? { ...match, column } : [];
+      return match && isPlausible(match, sampleOf(table, column)) ? { ...match, column } : [];
     })
     .sort((a, b) => Number(b.exact) - Number(a.exact) || a.rank - b.rank || a.column - b.column);
 
   const columns: Columns = {};
-  for (const { field, column } of claims) {
-    const family = FAMILIES.find((fields) => fields.includes(field)) ?? [field];
-    const free = family.find((each) => columns[each] === undefined);
+  for (const { field, column } of matches) {
+    const group = FIELD_GROUPS.find((fields) => fields.includes(field)) ?? [field];
+    const free = group.find((each) => columns[each] === undefined);
     if (free) columns[free] = column;
   }
   return columns;
@@ -76,24 +83,35 @@ function withOneBalance(columns: Columns, headers: readonly string[]): Columns {
   return { ...without(columns, ['debit', 'credit']), balance: balance ?? debit ?? onCredit };
 }
 
-export function guessColumns(table: Table, kind: ImportKind): Columns {
-  const columns = withOneBalance(byHeader(table, kind), table.headers);
+type ColumnFilter = (header: string, column: number) => boolean;
 
-  const byValues = (field: keyof typeof LOOKS_LIKE, allows = (_header: string): boolean => true): void => {
+export function guessColumns(table: Table, kind: ImportKind): Columns {
+  const columns = withOneBalance(guessFromHeaders(table, kind), table.headers);
+  const { balance } = columns;
+
+  const guessFromValues = (
+    field: keyof typeof LOOKS_LIKE,
+    isEligible: ColumnFilter = () => true,
+    minShare = 0.5,
+  ): void => {
     if (columns[field] !== undefined) return;
     const found = table.headers.findIndex((header, column) => {
-      if (!allows(header) || Object.values(columns).includes(column)) return false;
+      if (!isEligible(header, column) || Object.values(columns).includes(column)) return false;
       const sample = sampleOf(table, column);
-      const countsRows = sample.length > 1 && sample.every((value, index) => value === String(index + 1));
-      return !countsRows && sample.filter(LOOKS_LIKE[field]).length > sample.length / 2;
+      const isRowNumber = sample.length > 1 && sample.every((value, index) => value === String(index + 1));
+      const matchCount = sample.filter(LOOKS_LIKE[field]).length;
+      return !isRowNumber && matchCount > sample.length * minShare;
     });
     if (found >= 0) columns[field] = found;
   };
 
   if (table.headers.every((header) => header === ''))
-    WITHOUT_HEADER[kind].forEach((field) => byValues(field));
-  if (kind === 'products') byValues('barcode', (header) => CODE.has(fold(header)));
-  if (columns.balance !== undefined) byValues('side');
-  if (!hasAny(columns, NAME_FIELDS)) byValues('name');
+    WITHOUT_HEADER[kind].forEach((field) => guessFromValues(field));
+  // A code column mixes barcodes with the shop's own short codes.
+  if (kind === 'products') guessFromValues('barcode', (header) => CODE.has(fold(header)), 0.25);
+  if (kind === 'customers') guessFromValues('phone', (header) => CONTACT.has(fold(header)));
+  // Only next to the balance: a salutation column also holds `Dr`.
+  if (balance !== undefined) guessFromValues('side', (_, column) => Math.abs(column - balance) === 1);
+  if (!hasAny(columns, NAME_FIELDS)) guessFromValues('name');
   return columns;
 }

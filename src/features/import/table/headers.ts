@@ -29,15 +29,19 @@ const known: Partial<Record<ImportKind, Phrase[]>> = {};
 
 /** The headers of the app's own exports come first, so that they are read back in every language. */
 function listPhrases(kind: ImportKind): Phrase[] {
-  const own = LANGUAGE_CODES.map(translatorFor).flatMap((t) =>
-    FIELDS[kind].map((field) => ({ field, text: fold(t(`transfer.field.${field}`)), loose: false, rank: 2 })),
-  );
-  const others = Object.entries(words[kind]).flatMap(([field, list]) =>
+  const listed = Object.entries(words[kind]).flatMap(([field, list]) =>
     list
       .split('|')
       .map((text, rank) => ({ field: field as Field, text: fold(text), loose: text.startsWith('~'), rank })),
   );
-  return [...own, ...others];
+  const exported = LANGUAGE_CODES.map(translatorFor).flatMap((t) =>
+    FIELDS[kind].map((field) => {
+      const text = fold(t(`transfer.field.${field}`));
+      const rank = listed.find((phrase) => phrase.field === field && phrase.text === text)?.rank ?? 0;
+      return { field, text, loose: false, rank };
+    }),
+  );
+  return [...exported, ...listed];
 }
 
 export function matchHeader(header: string, kind: ImportKind): HeaderMatch | null {

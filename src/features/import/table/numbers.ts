@@ -2,9 +2,22 @@ import { negated, unsigned, type Decimal } from '@/core/decimal';
 import type { Problem } from '@/core/errors';
 import { parseAmount, type AmountKind, type DecimalMark } from '@/core/format/parse-amount';
 
-import { sideOf } from './cells';
+import { fold, sideOf, wordSet } from './cells';
+import { QUANTITY_FIELDS, type Field } from './fields';
+import words from './words.json';
 
 const SIDE_MARK = /^(dr|cr)\b\.?|\(?(dr|cr)\.?\)?$/i;
+const UNITS = wordSet(words.values.unit);
+/** A binary float printed at full precision, such as `19.990000000000002`. */
+const RAW_FLOAT = /^-?\d{1,9}\.\d{9,}$/;
+
+/** Removes float noise, and the unit of a quantity such as `12 pcs`. */
+export function normalizeNumber(text: string, field: Field): string {
+  if (RAW_FLOAT.test(text)) return Number(text).toFixed(6);
+  if (!QUANTITY_FIELDS.includes(field)) return text;
+  const [, number = text, suffix = ''] = /^(.*\d)(\D+)$/.exec(text) ?? [];
+  return UNITS.has(fold(suffix)) ? number : text;
+}
 
 function parse(text: string, kind: AmountKind, decimalMark: DecimalMark): Decimal | Problem {
   const plain = parseAmount(text, kind, { decimalMark });

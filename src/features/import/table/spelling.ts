@@ -5,7 +5,7 @@ import { inSlices, type Pace } from '../slices';
 import { valueOf } from './cells';
 import { orderShownBy, type DateOrder } from './days';
 import { NUMBER_FIELDS, QUANTITY_FIELDS, type Columns, type Field } from './fields';
-import { markShownBy } from './numbers';
+import { markShownBy, normalizeNumber } from './numbers';
 import type { Table } from './table';
 
 export interface Spelling {
@@ -49,8 +49,9 @@ export async function findSpelling(
         const cell = cells[column];
         if (fault || typeof cell !== 'string' || seen.has(cell)) return;
         seen.add(cell);
-        const shown = shownBy(valueOf(cell));
-        if (shown === 'either') found.unsure ??= { row: number, text: valueOf(cell) };
+        const text = normalizeNumber(valueOf(cell), field);
+        const shown = shownBy(text);
+        if (shown === 'either') found.unsure ??= { row: number, text };
         else if (shown) found.shown.add(shown);
       },
       pace,

@@ -61,31 +61,78 @@ function markFooter(rows: TableRow[]): void {
   }
 }
 
+/** `Total for Ada` is a subtotal only below a row labelled `Ada`, so `Total Energies` remains a customer. */
+async function markSubtotals(rows: readonly TableRow[]): Promise<void> {
+  const labels = new Set<string>();
+  await inSlices(rows, (row) => {
+    const label = textOf(row.cells.find(isFilled));
+    const [firstWord = '', ...rest] = label.split(' ');
+    const groupLabels = [rest.join(' '), rest.slice(1).join(' ')];
+    if (groupLabels.some((group) => labels.has(group)) && isTotal(firstWord)) row.fault = { code: 'total' };
+    labels.add(label);
+  });
+}
+
+/** Whether `lower` only subdivides `upper`, as `Debit` and `Credit` do under a merged `Closing balance` cell. */
+function isSubheader(upper: readonly Cell[], lower: readonly Cell[], kind: ImportKind): boolean {
+  const labels = lower.filter(isFilled).map(textOf);
+  const hasRowSpan = upper.some((cell, column) => isFilled(cell) && !isFilled(lower[column]));
+  return hasRowSpan && labels.length > 1 && labels.every((label) => matchHeader(label, kind)?.exact);
+}
+
+function mergeHeaderRows(upper: readonly Cell[], lower: readonly Cell[], kind: ImportKind): string[] {
+  let parent = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, column) => {
+    const label = textOf(lower[column]);
+    parent = textOf(upper[column]) || parent;
+    if (label === '') return textOf(upper[column]);
+    return matchHeader(`${parent} ${label}`, kind)?.exact ? `${parent} ${label}` : label;
+  });
+}
+
+interface Header {
+  cells: Cell[];
+  /** The index of the header's last row. */
+  rowIndex: number;
+}
+
+/** The row that names the most fields, merged with its neighbour if the header spans two rows. */
+function findHeader(head: readonly Cell[][], scores: readonly number[], kind: ImportKind): Header | null {
+  const bestScore = Math.max(0, ...scores);
+  if (bestScore === 0) return null;
+  const bestIndex = scores.indexOf(bestScore);
+  for (const rowIndex of [bestIndex, bestIndex + 1]) {
+    const [upper = [], lower = []] = [head[rowIndex - 1], head[rowIndex]];
+    if (scores[rowIndex - 1] && isSubheader(upper, lower, kind))
+      return { cells: mergeHeaderRows(upper, lower, kind), rowIndex };
+  }
+  return { cells: head[bestIndex] ?? [], rowIndex: bestIndex };
+}
+
 async function findTable(sheet: Sheet, kind: ImportKind): Promise<Table> {
   const head = sheet.rows.slice(0, HEAD_ROWS);
   const isWide = head.some((row) => widthOf(row) > 1);
   const scores: number[] = [];
   await inSlices(head, (row) => scores.push(isWide && widthOf(row) === 1 ? 0 : fieldsNamedBy(row, kind)));
-  const recognised = Math.max(0, ...scores);
-  const headerAt = recognised > 0 ? scores.indexOf(recognised) : -1;
-  const header = sheet.rows[headerAt];
+  const header = findHeader(head, scores, kind);
 
-  const faultOf = (cells: Cell[]): Remark | undefined => {
-    if (header?.every((cell, column) => cell === cells[column])) return { code: 'notInList' };
-    const overflows = sheet.isDelimited && header && cells.slice(header.length).some(isFilled);
+  const getRowFault = (cells: Cell[]): Remark | undefined => {
+    if (header?.cells.every((cell, column) => cell === cells[column])) return { code: 'notInList' };
+    const overflows = sheet.isDelimited && header && cells.slice(header.cells.length).some(isFilled);
     return overflows ? { code: 'tooManyCells' } : undefined;
   };
 
   const rows: TableRow[] = [];
   await inSlices(sheet.rows, (cells, index) => {
-    if (index > headerAt && cells.some(isFilled))
-      rows.push({ number: index + 1, cells, fault: faultOf(cells) });
+    if (index > (header?.rowIndex ?? -1) && cells.some(isFilled))
+      rows.push({ number: index + 1, cells, fault: getRowFault(cells) });
   });
   if (isWide) markFooter(rows);
+  await markSubtotals(rows);
 
   const length = Math.min(MOST_COLUMNS, Math.max(0, ...head.map((row) => row.length)));
-  const headers = Array.from({ length }, (_, column) => textOf(header?.[column]));
-  return { name: sheet.name, headers, recognised, rows };
+  const headers = Array.from({ length }, (_, column) => textOf(header?.cells[column]));
+  return { name: sheet.name, headers, recognised: Math.max(0, ...scores), rows };
 }
 
 /** Each sheet's list, the likeliest for this kind first. */
