@@ -115,5 +115,11 @@ export interface AccountSafety {
   phones: SignedInPhone[];
 }
 
+/** The response of `GET /account/deletion/:uid?businessId=`. */
+export interface DeletionStatus {
+  accountDeleted: boolean;
+  businessDeleted: boolean;
+}
+
 /** `POST /billing/purchase` */
 export const purchaseSchema = z.object({ proof: secret(60_000) });

@@ -40,7 +40,8 @@ export const openIdOptions: IdentityOptions = {
   addressesOf(provider, publicUrl) {
     const base = `${publicUrl}${PATH}/${provider}`;
     return {
-      authorize: `${base}/choose`,
+      // Relative, because a browser may not reach `publicUrl`, which is the LAN address for phones.
+      authorize: `${PATH}/${provider}/choose`,
       token: `${base}/token`,
       keys: `${base}/jwks`,
       revoke: `${base}/revoke`,
@@ -87,12 +88,16 @@ function chooserPage(provider: IdentityProvider, { query }: Request): Html {
 
 /** The mock has one user and no `form_post`, so both are added through its hooks. */
 function createService(provider: IdentityProvider, issuer: OAuth2Issuer): OAuth2Service {
-  const people = new Map<string | null, object>();
+  const claimsByCode = new Map<string | null, object>();
   return new OAuth2Service(issuer)
-    .on('beforeAuthorizeRedirect', ({ url }: MutableRedirectUri, { query }: Request) => {
+    .on('beforeAuthorizeRedirect', ({ url }: MutableRedirectUri, { query, headers }: Request) => {
       const { email, verified, cancel, response_mode: mode } = query;
-      const claims = { sub: `${provider}-${email}`, email, email_verified: Boolean(verified) };
-      people.set(url.searchParams.get('code'), claims);
+      const isVerified = Boolean(verified);
+      // Apple may send the claim as a string.
+      const verifiedClaim = provider === 'apple' ? String(isVerified) : isVerified;
+      const claims = { sub: `${provider}-${email}`, email, email_verified: verifiedClaim };
+      url.host = headers.host ?? url.host;
+      claimsByCode.set(url.searchParams.get('code'), claims);
       if (cancel) {
         url.searchParams.delete('code');
         url.searchParams.set('error', PLAYED[provider].cancel);
@@ -100,7 +105,7 @@ function createService(provider: IdentityProvider, issuer: OAuth2Issuer): OAuth2
       if (mode === 'form_post') url.pathname = `${PATH}/${provider}/post`;
     })
     .on('beforeTokenSigning', ({ payload }: MutableToken, { body }: Request) => {
-      Object.assign(payload, people.get(body.code));
+      Object.assign(payload, claimsByCode.get(body.code));
     });
 }
 

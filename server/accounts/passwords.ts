@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { redeemCode } from './codes';
 import { admit, membershipOf } from './membership';
 import { hashSecret, matchesSecret } from './secrets';
-import { openSession, shutOutOthers, type Grant } from './sessions';
+import { openSession, endOtherSessions, type Grant } from './sessions';
 
 type NewPassword = z.output<typeof setPasswordSchema>;
 
@@ -20,7 +20,7 @@ export async function setPassword(context: Context, request: NewPassword): Promi
       { email, passwordHash: await hashSecret(password) },
       { conflictFields: ['email'], fields: ['passwordHash'], transaction },
     );
-    await shutOutOthers(db, { uid }, transaction);
+    await endOtherSessions(db, { uid }, transaction);
     return openSession(db, { uid, deviceName }, transaction);
   });
   // Someone else's guessing must not keep out whoever has just proved the address.

@@ -4,6 +4,7 @@ import { refuse } from '@/core/errors';
 import type { Session } from '@/core/protocol';
 
 import type { Database } from '../db/database';
+import { unlinkUnvouchedIdentities } from '../identity/revocations';
 import { invitationsTo } from '../staff/invitations';
 import { membershipOf } from './membership';
 import { hashToken, newToken } from './secrets';
@@ -40,16 +41,16 @@ export async function openSession(
 }
 
 /**
- * For a new password: ends every session but the one named. Whoever once saw a mailed code may have linked
+ * For a new password: ends every session except `sessionId`. Whoever once saw a mailed code may have linked
  * their own Apple or Google account with it, so such links must be proved again.
  */
-export async function shutOutOthers(
+export async function endOtherSessions(
   db: Database,
   { uid, sessionId }: { uid: string; sessionId?: string },
   transaction: Transaction,
 ): Promise<void> {
   const others = sessionId ? { id: { [Op.ne]: sessionId } } : {};
-  await db.models.identities.destroy({ where: { uid, vouched: false }, transaction });
+  await unlinkUnvouchedIdentities(db, uid, transaction);
   await db.models.sessions.destroy({ where: { uid, ...others }, transaction });
 }
 

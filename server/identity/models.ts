@@ -28,6 +28,7 @@ export interface RelayRow extends RelayAnswer {
   provider: IdentityProvider;
   appState: string;
   appUrl: string;
+  nonceHash: Buffer;
   codeChallenge: string;
   expiresAt: Date;
 }
@@ -61,6 +62,7 @@ export function defineIdentityModels(sequelize: Sequelize): IdentityModels {
       provider: TEXT,
       appState: TEXT,
       appUrl: TEXT,
+      nonceHash: BLOB,
       codeChallenge: TEXT,
       codeHash: BLOB,
       sealedToken: TEXT,

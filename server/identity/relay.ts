@@ -2,7 +2,7 @@
  * Apple and Google only redirect to https, so the server stands between them and the app. Any app can claim
  * our link, so it carries only a code that is useless without the verifier of the app that started.
  */
-import { CompactEncrypt, compactDecrypt } from 'jose';
+import { CompactEncrypt, compactDecrypt, decodeJwt } from 'jose';
 import { Op } from 'sequelize';
 import { z } from 'zod';
 
@@ -44,7 +44,7 @@ function sealOf(code: string): Buffer {
   return hashToken(`seal ${code}`);
 }
 
-/** Answers with the address of the provider's page. */
+/** Stores the relay and returns the provider's authorization URL. */
 export async function startRelay(
   { db, identity }: Context,
   provider: Provider,
@@ -60,6 +60,7 @@ export async function startRelay(
     provider: provider.name,
     appState: request.state,
     appUrl,
+    nonceHash: hashToken(request.nonce),
     codeChallenge: request.code_challenge,
     expiresAt: new Date(Date.now() + RELAY_MS),
   });
@@ -73,21 +74,34 @@ export async function startRelay(
   });
 }
 
-/** Trades the provider's code for its tokens, and answers with a code of our own if that worked. */
-async function keepTokens(
+/** Throws unless the ID token has this relay's nonce, so that a code issued to another relay cannot be injected. */
+async function fetchTokens(
+  provider: Provider,
+  providerCode: string,
+  nonceHash: Buffer,
+): Promise<z.output<typeof tokensSchema>> {
+  const grant = { grant_type: 'authorization_code', code: providerCode, redirect_uri: provider.callbackUrl };
+  const response = await callProvider(provider, 'token', grant);
+  const tokens = tokensSchema.parse(await response.json());
+  const { nonce } = decodeJwt(tokens.id_token);
+  if (typeof nonce === 'string' && hashToken(nonce).equals(nonceHash)) return tokens;
+  throw Object.assign(new Error('id_token.nonce does not match the relay'), { code: 'nonce_mismatch' });
+}
+
+/** Stores the tokens for `providerCode`. Returns the app's one-time code, or null if the exchange failed. */
+async function exchangeProviderCode(
   { db, log }: Context,
   provider: Provider,
-  { stateHash }: RelayRow,
+  { stateHash, nonceHash }: RelayRow,
   providerCode: string,
 ): Promise<string | null> {
-  const grant = { grant_type: 'authorization_code', code: providerCode, redirect_uri: provider.callbackUrl };
-  const tokens = await callProvider(provider, 'token', grant)
-    .then(async (response) => tokensSchema.parse(await response.json()))
-    .catch((error: unknown) => log.warn({ error, provider: provider.name }, 'a provider gave no token'));
+  const tokens = await fetchTokens(provider, providerCode, nonceHash).catch((error: unknown) =>
+    log.warn({ error, provider: provider.name }, 'token exchange failed'),
+  );
   if (!tokens) return null;
 
   const code = newToken();
-  const [kept] = await db.models.relays.update(
+  const [updatedCount] = await db.models.relays.update(
     {
       codeHash: hashToken(code),
       sealedToken: await new CompactEncrypt(Buffer.from(tokens.id_token))
@@ -99,7 +113,7 @@ async function keepTokens(
     },
     { where: { stateHash, codeHash: null } },
   );
-  return kept === 1 ? code : null;
+  return updatedCount === 1 ? code : null;
 }
 
 /** Answers with the link back to the app, whatever happened, so that nobody is left in the browser. */
@@ -112,7 +126,7 @@ export async function finishRelay(context: Context, provider: Provider, answer: 
   if (!relay) return withQuery(IDENTITY_REDIRECT, { error: 'invalid_request' });
 
   const state = relay.appState;
-  const code = data.code && (await keepTokens(context, provider, relay, data.code));
+  const code = data.code && (await exchangeProviderCode(context, provider, relay, data.code));
   const error = CANCELLED.includes(data.error) ? 'access_denied' : 'server_error';
   return withQuery(relay.appUrl, code ? { code, state } : { error, state });
 }

@@ -5,7 +5,7 @@ import { refuse } from '@/core/errors';
 
 import type { Caller } from '../accounts/caller';
 import { hashSecret } from '../accounts/secrets';
-import { shutOutOthers } from '../accounts/sessions';
+import { endOtherSessions } from '../accounts/sessions';
 import type { Context } from '../context';
 import { isConfirmed, refuseConfirmation } from './confirmation';
 
@@ -28,7 +28,7 @@ export async function changePassword(
     await db.models.users.update({ passwordHash }, { where: { id: uid }, transaction });
     // A reset that ran meanwhile has ended this session, and must not be undone by it.
     if (!(await db.models.sessions.findByPk(sessionId, { transaction }))) refuse('signed_out');
-    await shutOutOthers(db, { uid, sessionId }, transaction);
+    await endOtherSessions(db, { uid, sessionId }, transaction);
   });
   await limits.forgive('wrongPasswords', email);
 }

@@ -61,7 +61,7 @@ export function renderDeletionPage({ name, email, error }: DeletionStep, languag
     name === 'deleted' || name === 'noAccount'
       ? html`<p role="status">${fillIn(words[name], { email })}</p>`
       : html`<ul>
-            ${[words.owner, words.staff, words.export].map((line) => html`<li>${line}</li>`)}
+            ${[words.owner, words.staff, words.unsent, words.subscription, words.export].map((line) => html`<li>${line}</li>`)}
           </ul>
           ${(name === 'code' ? codeForm : addressForm)(words, email, alert)}`;
 

@@ -1,3 +1,5 @@
+import type { DeletionStatus } from '@/core/account';
+
 import { hashToken } from '../accounts/secrets';
 import { LockedBooks } from '../books/locked-books';
 import type { Context } from '../context';
@@ -25,19 +27,27 @@ async function leaveStaff(sql: Sql, uid: string): Promise<void> {
  */
 export async function deleteAccount({ db, revocations }: Context, uid: string): Promise<void> {
   await db.locking({ table: 'users', id: uid }, async (sql) => {
-    await sql.query('DELETE FROM businesses WHERE owner_uid = $1', [uid]);
+    const [business] = await sql.query<{ id: string }>(
+      'DELETE FROM businesses WHERE owner_uid = $1 RETURNING id',
+      [uid],
+    );
     await leaveStaff(sql, uid);
     await queueRevocations(sql, uid);
     await sql.query('DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)', [uid]);
     await sql.query('DELETE FROM users WHERE id = $1', [uid]);
-    await sql.query('INSERT INTO deleted_accounts (uid_hash) VALUES ($1) ON CONFLICT DO NOTHING', [
-      hashToken(uid),
-    ]);
+    await sql.query(
+      'INSERT INTO deleted_accounts (uid_hash, business_hash) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+      [hashToken(uid), business ? hashToken(business.id) : null],
+    );
   });
   revocations.wake();
 }
 
-/** Phones erase their copy on this answer, so an account that is merely missing, as after a restore, is not deleted. */
-export async function wasDeleted(sql: Sql, uid: string): Promise<boolean> {
-  return (await sql.query('SELECT FROM deleted_accounts WHERE uid_hash = $1', [hashToken(uid)])).length > 0;
+/** Phones erase their books on this result, so a row that is only missing, as after a restore, does not count. */
+export async function getDeletionStatus(sql: Sql, uid: string, businessId?: string): Promise<DeletionStatus> {
+  const accounts = await sql.query('SELECT FROM deleted_accounts WHERE uid_hash = $1', [hashToken(uid)]);
+  const businesses = businessId
+    ? await sql.query('SELECT FROM deleted_accounts WHERE business_hash = $1', [hashToken(businessId)])
+    : [];
+  return { accountDeleted: accounts.length > 0, businessDeleted: businesses.length > 0 };
 }

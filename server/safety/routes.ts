@@ -10,7 +10,7 @@ import type { Database } from '../db/database';
 import { smallJson } from '../http/bodies';
 import { changePassword } from './change-password';
 import { isConfirmed, refuseConfirmation } from './confirmation';
-import { deleteAccount, wasDeleted } from './deletion';
+import { deleteAccount, getDeletionStatus } from './deletion';
 import { deletionPageRoutes } from './deletion-page-routes';
 
 async function safetyOf({ models }: Database, { uid, sessionId }: Caller): Promise<AccountSafety> {
@@ -55,9 +55,11 @@ export function safetyRoutes(context: Context): Router {
     response.json({ deleted: true });
   });
 
-  // Open to all, since a deleted account's phones have no token left.
+  // Unauthenticated, since a deleted account's phones have no token left.
   router.get('/account/deletion/:uid', limits.byAddress, async (request, response) => {
-    response.json({ deleted: await wasDeleted(db, parseInput(field.id, request.params.uid)) });
+    const uid = parseInput(field.id, request.params.uid);
+    const businessId = parseInput(field.id.optional(), request.query.businessId);
+    response.json(await getDeletionStatus(db, uid, businessId));
   });
 
   return router.use(deletionPageRoutes(context));

@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { isErrorCode } from '@/core/errors';
 import { WRITE_SCHEMAS, type WriteType } from '@/core/writes';
+import { OPENID_SERVER_OPTIONS, createProviderLogin } from '@/test/support/openid-client';
 import { startTestServer, uniqueEmail, type TestServer, type TestUser } from '@/test/support/server';
 import { minutesAgo, oneOfEach, sale } from '@/test/support/server-writes';
 
@@ -80,7 +81,7 @@ let neighbour: TestUser;
 let neighbourCursor: string;
 
 beforeAll(async () => {
-  server = await startTestServer({ purchases: { verify: async () => null } });
+  server = await startTestServer({ ...OPENID_SERVER_OPTIONS, purchases: { verify: async () => null } });
   [owner, neighbour] = await Promise.all([server.openShop(), server.openShop()]);
   await server.setPremium(owner.email);
   await neighbour.save(...neighbours);
@@ -144,6 +145,9 @@ test.each<[string, () => object]>([
     () => ({ provider: 'email', email: uniqueEmail(), password: 'long enough', deviceName: 'A' }),
   ],
   ['/auth/session', () => ({ provider: 'apple', idToken: 'a.b.c', nonce: 'n' })],
+  ['/auth/oauth/token', () => ({ code: 'code', codeVerifier: 'verifier' })],
+  ['/account/password', () => ({ currentPassword: 'incorrect', code: null, password: 'long enough' })],
+  ['/account/deletion', () => ({ currentPassword: null, code: '123456' })],
   ['/auth/refresh', () => ({ refreshToken: 'token' })],
   ['/auth/join', () => ({ invitationId: randomUUID() })],
   ['/auth/join', () => ({ code: 'CODE' })],
@@ -167,11 +171,37 @@ test.each<[string, () => object]>([
     }),
   ],
 ])('a damaged body for %s is never a server error (%#)', async (path, makeBody) => {
-  const user = path === '/auth/join' ? await server.signUp() : owner;
+  const user = path === '/auth/join' || path.startsWith('/account/') ? await server.signUp() : owner;
   const property = fc.asyncProperty(damage, async (harm) => {
     const body = makeBody();
     await send('POST', path, damaged(body, body, harm), {}, user);
   });
+  await fc.assert(property, { seed: SEED, numRuns: RUNS, endOnFailure: true });
+});
+
+test('a valid ID token in a damaged body is never a server error', async () => {
+  const property = fc.asyncProperty(damage, async (mutation) => {
+    const login = await createProviderLogin('google', { email: uniqueEmail() });
+    const body = { ...login, retryKey: 'key', email: uniqueEmail(), code: '123456', deviceName: 'A' };
+    await send('POST', '/auth/session', damaged(body, body, mutation));
+  });
+  await fc.assert(property, { seed: SEED, numRuns: RUNS, endOnFailure: true });
+});
+
+test.each([
+  ['/auth/oauth/apple/callback', { state: 'state', code: 'code', error: '' }],
+  ['/delete-account', { email: 'nobody@example.com', code: '123456', sure: 'on' }],
+])('a damaged form for %s is never a server error', async (path, fields) => {
+  const property = fc.asyncProperty(
+    fc.constantFrom(...Object.keys(fields)),
+    badValue,
+    async (name, value) => {
+      const body = new URLSearchParams(Object.entries(fields));
+      body.set(name, typeof value === 'string' ? value : JSON.stringify(value));
+      const response = await fetch(server.url + path, { method: 'POST', body, redirect: 'manual' });
+      expect([303, 400, 401]).toContain(response.status);
+    },
+  );
   await fc.assert(property, { seed: SEED, numRuns: RUNS, endOnFailure: true });
 });
 
@@ -205,6 +235,24 @@ test.each<[number, string, string, BodyInit?, object?]>([
   [400, 'GET', '/pictures/%E0%A4%A'],
   [400, 'GET', '/pictures/%00'],
   [401, 'GET', '/sync', undefined, { authorization: 'Basic YTpi' }],
+  [400, 'GET', '/auth/oauth/google/start'],
+  [400, 'GET', '/auth/oauth/apple/start?state=%00&nonce=a&nonce=b&code_challenge=c'],
+  [404, 'GET', '/auth/oauth/constructor/start'],
+  [404, 'POST', '/auth/oauth/%00/callback'],
+  [400, 'POST', '/auth/oauth/token'],
+  [401, 'GET', '/account', undefined, { authorization: 'Bearer unknown' }],
+  [400, 'DELETE', '/account/phones/%00'],
+  [400, 'POST', '/account/password'],
+  [400, 'POST', '/account/deletion', '{}'],
+  [400, 'GET', '/account/deletion/1'],
+  [400, 'GET', '/account/deletion/00000000-0000-4000-8000-000000000000?businessId=%00'],
+  [
+    400,
+    'POST',
+    '/delete-account',
+    'email=a&email=b',
+    { 'content-type': 'application/x-www-form-urlencoded' },
+  ],
   [404, 'PATCH', '/sync'],
   [404, 'GET', '/nothing/here'],
 ])('answers %i to %s %s (%#)', async (status, method, path, body, headers) => {

@@ -15,6 +15,7 @@ CREATE TABLE relays (
   provider text NOT NULL,
   app_state text NOT NULL,
   app_url text NOT NULL,
+  nonce_hash bytea NOT NULL,
   code_challenge text NOT NULL,
   code_hash bytea UNIQUE,
   sealed_token text,
@@ -39,7 +40,9 @@ CREATE TABLE revocations (
 
 CREATE TABLE deleted_accounts (
   uid_hash bytea PRIMARY KEY,
+  business_hash bytea,
   expires_at timestamptz NOT NULL DEFAULT now() + interval '1 year'
 );
+CREATE INDEX ON deleted_accounts (business_hash);
 CREATE INDEX ON deleted_accounts (expires_at);
 `;
