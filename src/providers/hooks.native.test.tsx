@@ -65,7 +65,7 @@ test('a record is pending while offline, and shows its reason once it is refused
   await press('Save');
   await wait(100);
   expect(screen.getByText('Pending')).toBeOnTheScreen();
-  expect(screen.getByText('Offline · 1 waiting')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Backup: Offline · 1 waiting' })).toBeOnTheScreen();
 
   Object.assign(server, { failing: null, refusing: () => problem('discount_limit', { limit: 10 }) });
   await wait(10_000);

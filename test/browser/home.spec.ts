@@ -44,7 +44,7 @@ test('Home leaves voids out, shows credit beside what is owed, and remembers hid
 
   const phone = await openPhone(shop.owner);
   await expect(phone.button(/Today's sales/)).toContainText(/\$75\s*1 sale/);
-  await expect(phone.button(/Owed to you/)).toContainText(/1 customer · \$200 in credit\s*\$500/);
+  await expect(phone.button(/Owed to you/)).toContainText(/1 customer\s+\$200 in credit\s*\$500/);
   await phone.tap('Hide amounts');
   await expect(phone.top).not.toContainText('$');
 

@@ -56,7 +56,7 @@ function Steps({ onDismiss }: FirstStepsCardProps): ReactElement | null {
             tone={done[step] ? 'good' : undefined}
             title={t(`home.steps.title.${step}`)}
             subtitle={done[step] ? t('common.done') : t(`home.steps.detail.${step}`)}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ))}
       </RowGroup>

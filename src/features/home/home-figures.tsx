@@ -24,22 +24,26 @@ export function HomeFigures({ hidden, onToggle }: HomeFiguresProps): ReactElemen
   const { data: sales } = useHistory((history) => history.salesOn(today), [today]);
   const customers = useBooksState((state) => state.customers);
   const { owed, debtors, credit } = useMemo(() => debtTotals(customers.all()), [customers]);
-  const shown = (amount: Decimal): string => (hidden ? MASK : format.money(amount));
+  const formatAmount = (amount: Decimal): string => (hidden ? MASK : format.money(amount));
 
   const salesDetails = sales
     ? [
         sales.count > 0 ? t('home.sales', { count: sales.count }) : t('home.noSalesToday'),
-        sales.returned === NO_MONEY ? null : t('home.returned', { amount: shown(sales.returned) }),
+        sales.returned === NO_MONEY ? null : t('home.returned', { amount: formatAmount(sales.returned) }),
       ]
     : [UNKNOWN];
+  const debtDetails = [
+    debtors > 0 ? t('home.debtors', { count: debtors }) : null,
+    credit === NO_MONEY ? null : t('home.inCredit', { amount: formatAmount(credit) }),
+  ];
 
   return (
     <FigureCard
       label={t('home.todaysSales')}
-      amount={sales ? shown(sales.sold) : UNKNOWN}
+      amount={sales ? formatAmount(sales.sold) : UNKNOWN}
       caption={joinDetails(salesDetails)}
       testID="sales-today"
-      onPress={() => router.push('/day')}
+      onPress={() => router.navigate('/day')}
       action={
         <IconButton
           tone="onDark"
@@ -50,13 +54,10 @@ export function HomeFigures({ hidden, onToggle }: HomeFiguresProps): ReactElemen
       }
       foot={{
         label: t('home.owedToYou'),
-        amount: shown(owed),
-        caption: joinDetails([
-          debtors > 0 ? t('home.debtors', { count: debtors }) : null,
-          credit === NO_MONEY ? null : t('home.inCredit', { amount: shown(credit) }),
-        ]),
+        amount: formatAmount(owed),
+        caption: debtDetails.filter(Boolean).join('\n'),
         testID: 'owed-total',
-        onPress: () => router.push('/collect'),
+        onPress: () => router.navigate('/collect'),
       }}
     />
   );

@@ -35,7 +35,7 @@ export function LowStockRow(): ReactElement | null {
         icon="package-variant"
         tone="caution"
         title={t('home.lowStock', { count })}
-        onPress={() => router.push('/inventory?low=1')}
+        onPress={() => router.navigate('/inventory?low=1')}
       />
     </RowGroup>
   );

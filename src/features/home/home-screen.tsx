@@ -30,8 +30,8 @@ export function HomeScreen(): ReactElement {
   return (
     <Page
       tab
-      title={name}
-      subtitle={t(`home.greeting.${greeting}`)}
+      title={t(`home.greeting.${greeting}`)}
+      subtitle={name}
       leading={<StoredPicture name={name} url={logoUrl} size={44} />}
       actions={
         <View style={styles.chip}>
@@ -44,9 +44,9 @@ export function HomeScreen(): ReactElement {
             variant="secondary"
             icon="hand-coin-outline"
             label={t('home.recordPayment')}
-            onPress={() => router.push('/pay')}
+            onPress={() => router.navigate('/pay')}
           />
-          <Button icon="plus" label={t('home.newSale')} onPress={() => router.push('/sell')} />
+          <Button icon="plus" label={t('home.newSale')} onPress={() => router.navigate('/sell')} />
         </ButtonRow>
       }
     >

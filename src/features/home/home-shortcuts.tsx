@@ -32,7 +32,7 @@ export function HomeShortcuts(): ReactElement {
       {SHORTCUTS.filter(({ right }) => may(me, right))
         .slice(0, fitting)
         .map(({ href, icon, label }) => (
-          <Shortcut key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
+          <Shortcut key={href} icon={icon} label={t(label)} onPress={() => router.navigate(href)} />
         ))}
     </Row>
   );

@@ -36,7 +36,7 @@ export function MoreScreen(): ReactElement {
           leading={<Avatar name={me.name ?? email} size={48} />}
           badges={<Badge tone="brand" label={t(`common.role.${me.role}`)} />}
           trailing={<Icon name="chevron-right" size={20} tone="soft" />}
-          onPress={() => router.push('/account')}
+          onPress={() => router.navigate('/account')}
         />
       </RowGroup>
       {menuFor(me).map(({ heading, entries }) => (
@@ -50,7 +50,7 @@ export function MoreScreen(): ReactElement {
                 title={t(title)}
                 subtitle={subtitles[href]}
                 badge={premium && <PremiumTag />}
-                onPress={() => router.push(href)}
+                onPress={() => router.navigate(href)}
               />
             ))}
           </RowGroup>

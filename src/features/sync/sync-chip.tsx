@@ -38,13 +38,16 @@ export function useSyncStatus(): Look & { label: string } {
 export function SyncChip(): ReactElement {
   const { t } = useTranslation();
   const status = useSyncStatus();
+  const { kind, count } = useBooksState(syncStatusOf);
+  // The full offline label wraps in a page header. The icon and the accessible name still say offline.
+  const shortLabel = kind === 'offlineWaiting' ? t('sync.status.waiting', { count }) : status.label;
   return (
     <Tappable
       aria-label={t('sync.chip', { status: status.label })}
       onPress={openBackup}
       style={styles.target}
     >
-      <Badge {...status} />
+      <Badge {...status} label={shortLabel} />
     </Tappable>
   );
 }
