@@ -87,7 +87,9 @@ test('a refused sale is corrected in its own form, and saved once', async ({
   await phone.tap(/20% off/);
   await phone.field('Discount').fill('10');
   await phone.tap(/^(Save|Done)/);
-  await phone.tap(/^Cash \$90/);
+  await expect(phone.top).toContainText('Left to pay$10');
+  await phone.tap(phone.top.getByRole('checkbox', { name: 'Exact' }));
+  await phone.tap('Cash $90');
   await expect.poll(() => totalsOn(shop)).toEqual(['90.00']);
   await phone.open('/backup');
   await expect(phone.text(/Nothing is waiting/)).toBeVisible();
@@ -156,6 +158,8 @@ test('signing out keeps unsent work for its owner, and the next user sees none o
   await addCustomer(phone, 'Ada Obi');
   await signOut(`1 change is not backed up yet. It stays on this phone until ${shop.owner.email} signs in`);
 
+  // The restart also cancels a request retry that began before the sign-out.
+  await phone.open();
   await phone.goOnline();
   await signIn(phone, other.owner);
   await expect(phone.text('Next Door')).toBeVisible();
@@ -168,6 +172,24 @@ test('signing out keeps unsent work for its owner, and the next user sees none o
   await signIn(phone, shop.owner);
   await expect.poll(() => shop.onServer()).toMatchObject({ customers: [{ name: 'Ada Obi' }] });
   expect((await other.onServer()).customers).toEqual([]);
+});
+
+test("the next user does not get the last one's unfinished sale", async ({ openShop, openPhone }) => {
+  const shop = await openShop({ premium: true });
+  await shop.addProduct('Rice', '100');
+  const cashier = await shop.hire('cashier');
+  const phone = await openPhone(shop.owner);
+  await phone.tap('New sale');
+  await phone.tap('Add Rice, $100');
+  await phone.tap('Back');
+  await phone.tap(phone.tab('More'));
+  await phone.tap('Sign out');
+  await expect(phone.text('Sign out?')).toBeVisible();
+  await phone.tap('Sign out');
+
+  await signIn(phone, cashier);
+  await phone.tap('New sale');
+  await expect(phone.button('Checkout: No items yet')).toBeDisabled();
 });
 
 test('a storage failure says "not saved" and keeps the form', async ({ openShop, openPhone }) => {

@@ -13,12 +13,14 @@ interface KeypadDisplayProps {
   label: string;
   value: KeypadEntry;
   currency?: string;
+  /** Omits the label and uses a smaller total, for short screens. */
+  compact?: boolean;
 }
 
 const MOST_TERMS_SHOWN = 4;
 
 /** The total, and under it the sum or the decimals being keyed in. */
-export function KeypadDisplay({ label, value, currency }: KeypadDisplayProps): ReactElement {
+export function KeypadDisplay({ label, value, currency, compact }: KeypadDisplayProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const terms = value.replace(/\./g, format.decimalMark).split('+');
@@ -26,10 +28,17 @@ export function KeypadDisplay({ label, value, currency }: KeypadDisplayProps): R
 
   return (
     <View accessible aria-live="polite" style={styles.display}>
-      <AppText variant="label" tone="soft" align="center">
-        {label}
-      </AppText>
-      <AmountText variant="display" tone={value ? 'ink' : 'soft'} align="center" style={styles.total}>
+      {!compact && (
+        <AppText variant="label" tone="soft" align="center">
+          {label}
+        </AppText>
+      )}
+      <AmountText
+        variant="display"
+        tone={value ? 'ink' : 'soft'}
+        align="center"
+        style={!compact && styles.total}
+      >
         {format.money(keypadTotal(value), currency)}
       </AmountText>
       <AmountText variant="body" tone="soft" align="center">

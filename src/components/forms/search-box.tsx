@@ -10,8 +10,9 @@ import { useFieldStyles } from './labelled';
 interface SearchBoxProps {
   value: string;
   onChange: (text: string) => void;
-  /** Its name and its placeholder. */
   label?: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   /** An `IconButton` inside the box. */
   action?: ReactNode;
   autoFocus?: boolean;
@@ -25,6 +26,7 @@ export function SearchBox({
   onChange,
   onSubmitEditing,
   label,
+  placeholder,
   action,
   ...input
 }: SearchBoxProps): ReactElement {
@@ -52,7 +54,7 @@ export function SearchBox({
         {...input}
         role="searchbox"
         aria-label={name}
-        placeholder={name}
+        placeholder={placeholder ?? name}
         placeholderTextColor={colors.soft}
         cursorColor={colors.brand}
         keyboardAppearance={scheme}

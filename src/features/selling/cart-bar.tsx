@@ -8,28 +8,28 @@ import { useFormat } from '@/src/i18n';
 import { corner, lift, size, space, themedStyles, useTheme } from '@/src/theme';
 
 import type { Bill } from './cart/bill';
-import { countItems, isPaymentUntouched, type Cart } from './cart/cart';
+import { countItems, isPaymentUntouched, markUnpaid, type Cart } from './cart/cart';
 import { DoubleTapShield } from './double-tap-shield';
 import { useCharge } from './use-charge';
-import type { Till } from './use-ring-up';
+import type { SaleSaver } from './use-save-sale';
 
 interface CartBarProps {
   cart: Cart;
   bill: Bill;
-  till: Till;
+  saver: SaleSaver;
   onCheckout: () => void;
 }
 
 /**
- * It is there before the first item, so that Cash never appears under a thumb that is tapping tiles. Once the
- * checkout has been told about the payment, only the checkout saves.
+ * Rendered while the cart is empty too, so that Cash never appears where the user is tapping tiles. After a
+ * tender is edited, only the checkout can save the sale.
  */
-export function CartBar({ cart, bill, till, onCheckout }: CartBarProps): ReactElement {
+export function CartBar({ cart, bill, saver, onCheckout }: CartBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const amount = useFormat().money(bill.total, bill.currency);
   const onLight = useTheme().scheme === 'dark' ? 'onBrand' : 'ink';
-  const { charge, picker } = useCharge(cart, bill, till);
+  const { chargeSale, picker } = useCharge(markUnpaid(cart), saver);
   const isEmpty = cart.lines.length === 0;
   const isOneTap = isPaymentUntouched(cart);
   const items = isEmpty ? t('selling.noItems') : t('selling.items', { count: countItems(cart) });
@@ -58,7 +58,7 @@ export function CartBar({ cart, bill, till, onCheckout }: CartBarProps): ReactEl
         </Row>
       </Tappable>
       {isOneTap && (
-        <Tappable disabled={isEmpty} onPress={charge} style={[styles.button, styles.credit]}>
+        <Tappable disabled={isEmpty} onPress={chargeSale} style={[styles.button, styles.credit]}>
           <AppText variant="label" tone="onDark" align="center">
             {t('selling.credit')}
           </AppText>
@@ -67,7 +67,7 @@ export function CartBar({ cart, bill, till, onCheckout }: CartBarProps): ReactEl
       <Tappable
         aria-label={isOneTap ? t('selling.save.cash', { amount }) : undefined}
         disabled={isEmpty}
-        onPress={isOneTap ? () => till.ringUp(cart) : openCheckout}
+        onPress={isOneTap ? () => saver.saveSale(cart) : openCheckout}
         style={[styles.button, styles.main]}
       >
         <AppText variant="caption" tone={onLight} align="center">

@@ -11,7 +11,7 @@ import { useFormat, useProblemText } from '@/src/i18n';
 import { useBooks, useBusiness, useDraft } from '@/src/providers';
 
 import { reopenedCart } from './cart/reopen';
-import { SaleDesk } from './sale-desk';
+import { SaleForm } from './sale-form';
 
 interface CorrectionProps {
   writeId: string;
@@ -58,7 +58,7 @@ function ReopenedSale({ write, refusal, order }: ReopenedSaleProps): ReactElemen
 
   if (!draft) return <Page title={t('selling.correct.title')} />;
   return (
-    <SaleDesk
+    <SaleForm
       title={t('selling.correct.title')}
       draftName={draftName}
       cart={draft}

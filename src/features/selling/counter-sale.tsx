@@ -9,7 +9,7 @@ import { useBooks, useDraft } from '@/src/providers';
 import { emptyCart } from './cart/cart';
 import { serve, type Counter, type ParkedSale } from './cart/counter';
 import { ParkedSheet } from './parked-sheet';
-import { SaleDesk } from './sale-desk';
+import { SaleForm } from './sale-form';
 
 interface CounterSaleProps {
   start: Counter;
@@ -56,7 +56,7 @@ export function CounterSale({ start, order, customerId }: CounterSaleProps): Rea
 
   return (
     <>
-      <SaleDesk
+      <SaleForm
         key={draft.id}
         title={t('selling.title')}
         draftName={draftName}

@@ -14,7 +14,7 @@ import { useFormat } from '@/src/i18n';
 
 import { DoubleTapShield } from './double-tap-shield';
 import { useBuyer } from './use-bill';
-import type { SavedParams } from './use-ring-up';
+import type { SavedParams } from './use-save-sale';
 
 interface SavedSheetProps {
   document: Document;

@@ -12,8 +12,7 @@ test('check 2: a partial payment creates debt', async ({ openShop, openPhone }) 
   const phone = await openPhone(shop.owner, { route: '/sell' });
 
   await checkOut(phone, 'Rice', 'Rice');
-  await fillIn(phone, { 'Amount paid': '150' }, 'Take $150, charge $70');
-  await expect(phone.text('Choose a customer, or take the full amount.')).toBeVisible();
+  await phone.field('Amount paid').fill('150');
   await phone.tap(control(phone, 'checkbox', 'Ada Obi'));
   await phone.checkScreen('checkout-partial');
   await phone.tap('Take $150, charge $70');
@@ -26,6 +25,37 @@ test('check 2: a partial payment creates debt', async ({ openShop, openPhone }) 
     { number: 'INV-0001', total: '220.00', status: 'partial', dueDate: shiftDay(shop.books.today(), 14) },
   ]);
   expect((await shop.onServer()).customers).toMatchObject([{ balance: '70.00' }]);
+});
+
+test('a part payment with no customer is saved only once a customer is picked', async ({
+  openShop,
+  openPhone,
+}) => {
+  const shop = await openShop();
+  const ada = await shop.addCustomer('Ada Obi');
+  await shop.addProduct('Rice', '100');
+  const phone = await openPhone(shop.owner, { route: '/sell' });
+
+  await checkOut(phone, 'Rice');
+  await fillIn(phone, { 'Amount paid': '30' }, 'Take $30, charge $70');
+  await expect(phone.text('Charge $70 to…')).toBeVisible();
+  await phone.tap('Close');
+  await phone.tap('Take $30, charge $70');
+  await phone.tap(/^Ada Obi/);
+
+  expect(await salesOnServer(shop)).toMatchObject([{ customerId: ada.id, status: 'partial', due: '70.00' }]);
+});
+
+test('choosing a method after "Nothing yet" pays in full', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  await shop.addProduct('Rice', '100');
+  const phone = await openPhone(shop.owner, { route: '/sell' });
+
+  await checkOut(phone, 'Rice');
+  await phone.tap(control(phone, 'checkbox', 'Nothing yet'));
+  await expect(control(phone, 'radio', 'Cash')).not.toBeChecked();
+  await phone.tap(control(phone, 'radio', 'Transfer'));
+  await expect(phone.button('Transfer $100')).toBeVisible();
 });
 
 test('check 11: a sale made offline is pending, then numbered, then on a second phone', async ({
@@ -121,6 +151,19 @@ test('a credit limit warns and does not block', async ({ openShop, openPhone }) 
   await expect(warning).toBeVisible();
   await phone.tap('Charge anyway');
   expect(await salesOnServer(shop)).toMatchObject([{ status: 'unpaid', due: '100.00' }]);
+});
+
+test('the checkout asks before it charges past a credit limit', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  const ada = await shop.addCustomer('Ada Obi', { owes: '450', creditLimit: '500' });
+  await shop.addProduct('Rice', '100');
+  const phone = await openPhone(shop.owner, { route: `/sell?customerId=${ada.id}` });
+
+  await checkOut(phone, 'Rice');
+  await fillIn(phone, { 'Amount paid': '40' }, 'Take $40, charge $60');
+  await expect(phone.top).toContainText('Over the credit limitAda Obi would owe $510. Their limit is $500.');
+  await phone.tap('Charge anyway');
+  expect(await salesOnServer(shop)).toMatchObject([{ due: '60.00' }]);
 });
 
 test('a new customer is charged in another currency, with a due date and no tax', async ({

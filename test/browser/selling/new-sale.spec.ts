@@ -110,6 +110,8 @@ test('a shop with no catalog sells at once, and can keep what it typed as a prod
   await expect(phone.text('This must be more than zero.')).toBeVisible();
   await phone.checkScreen('sell-new-line');
   await fillIn(phone, { Quantity: '0,5' }, 'Add to sale');
+  await expect(phone.button(/^Item 0\.5 × \$2\.01/)).toContainText('$1.01');
+  await phone.checkScreen('sell-manual-lines');
 
   await phone.field('Name or barcode').fill('Garri');
   await phone.tap('Sell “Garri”');

@@ -39,8 +39,9 @@ test('credit from a ledger goes to that customer, and otherwise asks whose it is
   const shop = await openShop();
   const ada = await shop.addCustomer('Ada Obi', { owes: '-30' });
   const bola = await shop.addCustomer('Bola Ade');
-  const phone = await openPhone(shop.owner, { route: `/quick?customerId=${ada.id}` });
+  const phone = await openPhone(shop.owner, { route: `/customers/${ada.id}` });
 
+  await phone.tap('Add to debt');
   await keyIn(phone, '100');
   await expect(phone.text(/^Ada Obi has \$30 in credit/)).toBeVisible();
   await phone.checkScreen('quick');
@@ -57,4 +58,36 @@ test('credit from a ledger goes to that customer, and otherwise asks whose it is
     { customerId: ada.id, type: 'invoice', lines: [{ name: 'Sale' }] },
     { customerId: bola.id, due: '55.00' },
   ]);
+});
+
+test('a customer chosen with no amount is not kept for the next sale', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  await shop.addCustomer('Ada Obi');
+  const phone = await openPhone(shop.owner);
+  await phone.tap('Quick sale');
+  await phone.tap(control(phone, 'checkbox', 'Ada Obi'));
+  await expect(control(phone, 'checkbox', 'Ada Obi')).toBeChecked();
+  await phone.tap('Back');
+
+  await phone.tap('Quick sale');
+  await expect(control(phone, 'checkbox', 'Ada Obi')).not.toBeChecked();
+});
+
+test('a credit limit warning leaves the total and the note in view on a small phone', async ({
+  openShop,
+  openPhone,
+}) => {
+  const shop = await openShop();
+  const ada = await shop.addCustomer('Ada Obi', { owes: '450', creditLimit: '500' });
+  const phone = await openPhone(shop.owner, {
+    route: `/quick?customerId=${ada.id}`,
+    width: 320,
+    height: 568,
+  });
+
+  await keyIn(phone, '100');
+  await expect(phone.text('Ada Obi would owe $550. Their limit is $500.')).toBeInViewport({ ratio: 1 });
+  await phone.checkScreen('quick-over-limit');
+  await expect(phone.text('$100')).toBeInViewport({ ratio: 1 });
+  await expect(phone.text('Add a note')).toBeInViewport({ ratio: 1 });
 });

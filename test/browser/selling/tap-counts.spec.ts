@@ -47,7 +47,29 @@ test('two catalog items for cash take 4 taps, and Back then leads Home', async (
   await expect(phone.button('Quick sale')).toBeVisible();
 });
 
-test('the same on credit takes 5 taps', async ({ shop, phone }) => {
+test('an ordinary cash sale shows no payment, customer or parking controls', async ({ phone }) => {
+  await phone.tap('New sale');
+  await addTiles(phone, 'Rice');
+  await expect(phone.button('Cash $100')).toBeEnabled();
+
+  const labels = await phone.top
+    .locator(
+      'button:visible, input:visible, [role=radio]:visible, [role=checkbox]:visible, [role=switch]:visible',
+    )
+    .and(phone.page.locator('main *'))
+    .evaluateAll((controls) => controls.map(({ ariaLabel, textContent }) => ariaLabel ?? textContent ?? ''));
+  expect(labels.filter((label) => !/Rice|Beans/.test(label))).toEqual([
+    'Back',
+    'Name or barcode',
+    'Scan',
+    'Type an item',
+    'Checkout: 1 item',
+    'Credit',
+    'Cash $100',
+  ]);
+});
+
+test('two catalog items on credit take 5 taps', async ({ shop, phone }) => {
   await phone.tap('New sale');
   await addTiles(phone, 'Rice', 'Beans');
   await phone.tap('Credit');

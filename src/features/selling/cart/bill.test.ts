@@ -16,7 +16,7 @@ import {
   editLine,
   emptyCart,
   entryOfLine,
-  onCredit,
+  markUnpaid,
   setCurrency,
   setCustomer,
   setQuantity,
@@ -80,7 +80,7 @@ describe('a bill', () => {
   });
 
   it('is never due before the day on which it is saved', () => {
-    expect(bill({ ...onCredit(riceCart(), 'ada'), dueDate: '2027-03-01' }).dueDate).toBe(TODAY);
+    expect(bill({ ...markUnpaid(riceCart()), dueDate: '2027-03-01' }).dueDate).toBe(TODAY);
   });
 
   it("is rounded only in the shop's own currency", () => {

@@ -143,8 +143,9 @@ function soleTender({ tenders }: Cart, patch: Partial<CartTender>): CartTender[]
   return tenders.slice(0, 1).map((tender) => ({ ...tender, ...patch }));
 }
 
-export function onCredit(cart: Cart, customerId: string): Cart {
-  return { ...setCustomer(cart, customerId), tenders: soleTender(cart, { typed: '0' }) };
+/** Sets the amount paid to zero, so that the whole total is a shortfall. */
+export function markUnpaid(cart: Cart): Cart {
+  return { ...cart, tenders: soleTender(cart, { typed: '0' }) };
 }
 
 export function editTender(cart: Cart, id: string, patch: Partial<CartTender>): Cart {

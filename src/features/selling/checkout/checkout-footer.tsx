@@ -10,19 +10,24 @@ import { useFormat } from '@/src/i18n';
 import type { Bill } from '../cart/bill';
 import type { Cart } from '../cart/cart';
 import { DoubleTapShield } from '../double-tap-shield';
+import { useCharge } from '../use-charge';
+import type { SaleSaver } from '../use-save-sale';
 import { saveLabel } from '../wording';
 
 interface CheckoutFooterProps {
   cart: Cart;
   bill: Bill;
-  onSave: () => unknown;
+  saver: SaleSaver;
   onPark?: () => unknown;
 }
 
 /** The change or the shortfall stays in view with the button, above the keyboard. */
-export function CheckoutFooter({ cart, bill, onSave, onPark }: CheckoutFooterProps): ReactElement {
+export function CheckoutFooter({ cart, bill, saver, onPark }: CheckoutFooterProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { chargeSale, picker } = useCharge(cart, saver);
+  const hasShortfall = bill.shortfall !== NO_MONEY;
+
   return (
     <>
       {bill.change !== NO_MONEY && (
@@ -33,7 +38,7 @@ export function CheckoutFooter({ cart, bill, onSave, onPark }: CheckoutFooterPro
           amount={format.money(bill.change, bill.currency)}
         />
       )}
-      {bill.shortfall !== NO_MONEY && (
+      {hasShortfall && (
         <ValueRow
           strong
           tone="bad"
@@ -45,8 +50,13 @@ export function CheckoutFooter({ cart, bill, onSave, onPark }: CheckoutFooterPro
         {onPark && (
           <Button variant="secondary" icon="pause" label={t('selling.park.action')} onPress={onPark} />
         )}
-        <Button label={saveLabel(bill, t, format)} onPress={onSave} style={styles.main} />
+        <Button
+          label={saveLabel(bill, t, format)}
+          onPress={hasShortfall ? chargeSale : () => saver.saveSale(cart)}
+          style={styles.main}
+        />
       </Row>
+      {picker}
       <DoubleTapShield />
     </>
   );

@@ -32,6 +32,7 @@ export function Checkout({ onClear, ...sale }: CheckoutProps): ReactElement {
     <>
       <CartLines cart={cart} change={change} />
       <BillTotals bill={bill} />
+      <TenderFields bill={bill} change={change} />
       <Column gap={1}>
         <AppText variant="label" tone="soft">
           {t('common.customer')}
@@ -42,7 +43,6 @@ export function Checkout({ onClear, ...sale }: CheckoutProps): ReactElement {
           onChange={(id) => change((now) => setCustomer(now, id))}
         />
       </Column>
-      <TenderFields bill={bill} change={change} />
       {buyer && bill.change !== NO_MONEY && (
         <SwitchRow
           label={t('selling.pay.keep')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { signOf, unsigned, type Decimal } from '@/core/decimal';
 import type { Customer } from '@/core/records';
 import { Column } from '@/src/components/layout';
-import { AppText, Chip, ChipRow, Notice } from '@/src/components/ui';
+import { AppText, Chip, ChipRow } from '@/src/components/ui';
 import { CustomerPicker } from '@/src/features/customers/customer-picker';
 import { recentCustomers } from '@/src/features/customers/recent-customers';
 import { useFormat } from '@/src/i18n';
@@ -51,7 +51,7 @@ export function CustomerChips({ buyer, debt, onChange }: CustomerChipsProps): Re
           />
         ))}
       </ChipRow>
-      {buyer && <Standing customer={buyer} debt={debt} />}
+      {buyer && <BalanceText customer={buyer} debt={debt} />}
       <CustomerPicker
         visible={isPicking}
         selectedId={buyer?.id}
@@ -66,14 +66,19 @@ export function CustomerChips({ buyer, debt, onChange }: CustomerChipsProps): Re
   );
 }
 
-function Standing({ customer, debt }: { customer: Customer; debt: Decimal }): ReactElement | null {
+function BalanceText({ customer, debt }: { customer: Customer; debt: Decimal }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const sign = signOf(customer.balance);
   const words = { name: customer.name, amount: format.money(unsigned(customer.balance)) };
 
-  if (passesCreditLimit(customer, debt))
-    return <Notice tone="caution" {...creditWarning(customer, debt, t, format)} />;
+  if (passesCreditLimit(customer, debt)) {
+    return (
+      <AppText role="alert" variant="label" tone="bad">
+        {creditWarning(customer, debt, t, format).message}
+      </AppText>
+    );
+  }
   if (sign === 0) return null;
   return (
     <AppText variant="label" tone={sign > 0 ? 'bad' : 'good'}>

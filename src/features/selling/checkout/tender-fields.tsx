@@ -18,30 +18,31 @@ interface TenderFieldsProps {
   change: ChangeCart;
 }
 
-/** How the money came, and how much. A blank amount shows what it stands for. */
+/** The method and amount of each tender. A blank amount shows its computed value as the placeholder. */
 export function TenderFields({ bill, change }: TenderFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const problemText = useProblemText();
   const { newId } = useBooks();
   const { tenders, currency } = bill;
-  const only = tenders.length === 1 ? tenders[0] : undefined;
-  const unused = METHODS.find((method) => tenders.every((tender) => tender.method !== method));
+  const singleTender = tenders.length === 1 ? tenders[0] : undefined;
+  const isUnpaid = singleTender?.typed === format.editable(NO_MONEY);
+  const unusedMethod = METHODS.find((method) => tenders.every((tender) => tender.method !== method));
 
-  const edit = ({ id }: CartTender, patch: Partial<CartTender>): void =>
+  const updateTender = ({ id }: CartTender, patch: Partial<CartTender>): void =>
     change((now) => editTender(now, id, patch));
-  const remove = ({ id }: CartTender): void =>
+  const removeTender = ({ id }: CartTender): void =>
     change((now) => {
       const others = now.tenders.filter((tender) => tender.id !== id);
       return others.length > 0 ? { ...now, tenders: others } : now;
     });
 
-  function split(): void {
-    const part = { id: newId(), method: unused ?? 'other', typed: '' };
+  function addTender(): void {
+    const part = { id: newId(), method: unusedMethod ?? 'other', typed: '' };
     change((now) => ({ ...now, tenders: [...now.tenders, part] }));
   }
 
-  function amountChip(tender: CountedTender, label: string, amount: string | null): ReactElement {
+  function renderAmountChip(tender: CountedTender, label: string, amount: string | null): ReactElement {
     const typed = format.editable(amount);
     return (
       <Chip
@@ -49,7 +50,7 @@ export function TenderFields({ bill, change }: TenderFieldsProps): ReactElement 
         role="checkbox"
         label={label}
         selected={tender.typed === typed}
-        onPress={() => edit(tender, { typed })}
+        onPress={() => updateTender(tender, { typed })}
       />
     );
   }
@@ -62,25 +63,25 @@ export function TenderFields({ bill, change }: TenderFieldsProps): ReactElement 
           return (
             <Column key={tender.id}>
               <MethodChips
-                label={only ? undefined : t('selling.pay.partMethod', part)}
-                value={tender.method}
-                onChange={(method) => edit(tender, { method })}
+                label={singleTender ? undefined : t('selling.pay.partMethod', part)}
+                value={isUnpaid ? null : tender.method}
+                onChange={(method) => updateTender(tender, isUnpaid ? { method, typed: '' } : { method })}
               />
               <DecimalField
                 kind="money"
                 currency={currency}
-                label={only ? t('selling.pay.amount') : t('selling.pay.partAmount', part)}
+                label={singleTender ? t('selling.pay.amount') : t('selling.pay.partAmount', part)}
                 placeholder={format.amount(money(tender.handed))}
                 value={tender.typed}
                 error={tender.problem && problemText(tender.problem)}
-                onChange={(typed) => edit(tender, { typed })}
+                onChange={(typed) => updateTender(tender, { typed })}
                 action={
-                  !only && (
+                  !singleTender && (
                     <IconButton
                       icon="close"
                       tone="soft"
                       label={t('selling.pay.removePart', part)}
-                      onPress={() => remove(tender)}
+                      onPress={() => removeTender(tender)}
                     />
                   )
                 }
@@ -90,18 +91,18 @@ export function TenderFields({ bill, change }: TenderFieldsProps): ReactElement 
         })}
       </Column>
       <ChipRow>
-        {only && [
-          amountChip(only, t('selling.pay.exact'), null),
-          ...(only.method === 'cash' ? likelyBanknotes(bill.total) : []).map((note) =>
-            amountChip(only, format.money(note, currency), note),
+        {singleTender && [
+          renderAmountChip(singleTender, t('selling.pay.exact'), null),
+          ...(singleTender.method === 'cash' ? likelyBanknotes(bill.total) : []).map((note) =>
+            renderAmountChip(singleTender, format.money(note, currency), note),
           ),
-          amountChip(only, t('selling.pay.nothing'), NO_MONEY),
+          renderAmountChip(singleTender, t('selling.pay.nothing'), NO_MONEY),
         ]}
         {tenders.length < METHODS.length && (
           <Chip
             icon="call-split"
-            label={only ? t('selling.pay.split') : t('selling.pay.addPart')}
-            onPress={split}
+            label={singleTender ? t('selling.pay.split') : t('selling.pay.addPart')}
+            onPress={addTender}
           />
         )}
       </ChipRow>

@@ -16,13 +16,13 @@ interface CartLinesProps {
 
 const FIRST_LINES = 3;
 const MORE_LINES = 50;
-/** A phone shorter than this has room above the payment for one row. */
-const TALL_FROM = 780;
+/** Below this window height, only one row fits above the tender fields. */
+const MIN_HEIGHT_FOR_LINES = 700;
 
 /** A long sale shows its latest lines and folds the rest, so that the payment stays within reach. */
 export function CartLines({ cart, change }: CartLinesProps): ReactElement {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LINES;
   const [room, setRoom] = useState(useWideScreen() || isTall ? FIRST_LINES : 0);
   const [edited, setEdited] = useState<CartLine | null>(null);
   const folded = cart.lines.length > room + 1 ? cart.lines.length - room : 0;

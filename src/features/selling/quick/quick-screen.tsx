@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
@@ -8,30 +8,37 @@ import { Keypad, KeypadDisplay } from '@/src/components/forms';
 import { Column, Page } from '@/src/components/layout';
 import { Button, ButtonRow } from '@/src/components/ui';
 import { translatorFor, useFormat } from '@/src/i18n';
-import { useBooks, useBusiness, useDraft } from '@/src/providers';
+import { useBooks, useBusiness, useDraft, useLatest } from '@/src/providers';
 import { space } from '@/src/theme';
 
-import { emptyCart, onCredit, setCustomer, type ChangeCart } from '../cart/cart';
+import { emptyCart, markUnpaid, setCustomer, type ChangeCart } from '../cart/cart';
 import { CustomerChips } from '../checkout/customer-chips';
 import { DoubleTapShield } from '../double-tap-shield';
 import { useBill, useBuyer } from '../use-bill';
 import { useCharge } from '../use-charge';
-import { useRingUp } from '../use-ring-up';
+import { useSaveSale } from '../use-save-sale';
 import { saveLabel } from '../wording';
 import { QuickDetails } from './quick-details';
-import { quickCart, type QuickSale } from './quick-sale';
+import { isAbandoned, quickCart, type QuickSale } from './quick-sale';
 
 export function QuickScreen(): ReactElement {
   const { t } = useTranslation();
   const { newId } = useBooks();
-  const { customerId } = useLocalSearchParams<{ customerId?: string }>();
-  // An amount begun from one ledger must not turn up on anyone else's.
+  const { customerId = null } = useLocalSearchParams<{ customerId?: string }>();
+  // One draft per `customerId`, so that an amount entered from one ledger never appears in another.
   const draftName = customerId ? `quick-sale-${customerId}` : 'quick-sale';
-  const { draft, setDraft } = useDraft<QuickSale>(draftName, () => ({
+  const { draft, setDraft, resetDraft } = useDraft<QuickSale>(draftName, () => ({
     cart: emptyCart(newId, customerId),
     entry: '',
     note: '',
   }));
+
+  // Otherwise a customer selected on an earlier visit would be charged for the next sale.
+  const resetAbandonedDraft = useLatest(() => {
+    if (draft && isAbandoned(draft, customerId)) resetDraft();
+  });
+  const draftId = draft?.cart.id;
+  useLayoutEffect(resetAbandonedDraft, [draftId, resetAbandonedDraft]);
 
   if (!draft) return <Page title={t('selling.quick.title')} />;
   return <QuickForm key={draft.cart.id} draftName={draftName} sale={draft} onChange={setDraft} />;
@@ -43,8 +50,9 @@ interface QuickFormProps {
   onChange: (change: (sale: QuickSale) => QuickSale) => void;
 }
 
-const KEYPAD_SHARE = 0.36;
-const TALLEST_KEYPAD = 320;
+const KEYPAD_HEIGHT_RATIO = 0.36;
+const MAX_KEYPAD_HEIGHT = 320;
+const MIN_HEIGHT_FOR_FULL_DISPLAY = 700;
 
 function QuickForm({ draftName, sale, onChange }: QuickFormProps): ReactElement {
   const { t } = useTranslation();
@@ -53,17 +61,19 @@ function QuickForm({ draftName, sale, onChange }: QuickFormProps): ReactElement 
   const cart = quickCart(sale, translatorFor(useBusiness().language)('selling.quick.lineName'));
   const bill = useBill(cart);
   const buyer = useBuyer(cart);
-  const till = useRingUp(draftName, sale, 'quick');
-  const { charge, picker } = useCharge(cart, bill, till);
+  const saver = useSaveSale(draftName, sale, 'quick');
+  const { chargeSale, picker } = useCharge(markUnpaid(cart), saver);
   const isBlank = bill.total === NO_MONEY;
   const changeCart: ChangeCart = (change) => onChange((now) => ({ ...now, cart: change(now.cart) }));
 
   return (
     <Page
       title={t('selling.quick.title')}
-      error={till.failure}
+      error={saver.failure}
       dock={
-        <View style={[styles.keypad, { minHeight: Math.min(height * KEYPAD_SHARE, TALLEST_KEYPAD) }]}>
+        <View
+          style={[styles.keypad, { minHeight: Math.min(height * KEYPAD_HEIGHT_RATIO, MAX_KEYPAD_HEIGHT) }]}
+        >
           <Keypad value={sale.entry} onChange={(entry) => onChange((now) => ({ ...now, entry }))} />
         </View>
       }
@@ -76,14 +86,13 @@ function QuickForm({ draftName, sale, onChange }: QuickFormProps): ReactElement 
                 buyer ? t('selling.save.charge', { amount: format.money(bill.total) }) : t('selling.credit')
               }
               disabled={isBlank}
-              // A chosen customer's credit limit is already on the screen, so nothing is left to ask.
-              onPress={buyer ? () => till.ringUp(onCredit(cart, buyer.id)) : charge}
+              onPress={chargeSale}
             />
             <Button
               variant={buyer ? 'secondary' : 'primary'}
               label={saveLabel(bill, t, format)}
               disabled={isBlank}
-              onPress={() => till.ringUp(cart)}
+              onPress={() => saver.saveSale(cart)}
             />
           </ButtonRow>
           <DoubleTapShield />
@@ -96,7 +105,11 @@ function QuickForm({ draftName, sale, onChange }: QuickFormProps): ReactElement 
           debt={bill.total}
           onChange={(id) => changeCart((now) => setCustomer(now, id))}
         />
-        <KeypadDisplay label={t('common.total')} value={sale.entry} />
+        <KeypadDisplay
+          label={t('common.total')}
+          value={sale.entry}
+          compact={height < MIN_HEIGHT_FOR_FULL_DISPLAY}
+        />
         <QuickDetails
           sale={sale}
           changeCart={changeCart}

@@ -34,6 +34,7 @@ import {
 } from '../cart/cart';
 import { EditLineSheet } from '../lines/edit-line-sheet';
 import { NewLineSheet, type NewLine } from '../lines/new-line-sheet';
+import { ManualLineList } from './manual-line-list';
 import { ProductTile } from './product-tile';
 import { SaleScanner } from './sale-scanner';
 import { inTileOrder } from './tile-order';
@@ -47,7 +48,7 @@ interface TilePaneProps {
 
 const keyOf = ({ id }: Product): string => id;
 
-/** Every way of adding a line: tiles, search, the scanner and the keyboard. */
+/** Adds lines to `cart` from tiles, search, the scanner or manual entry. */
 export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -69,21 +70,23 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
   );
   const { matches } = useSearch(shown, query, getProductSearchText);
 
-  const add = useLatest((product: Product) => {
+  const addToCart = useLatest((product: Product) => {
     phone.haptic('tick');
     change((now) => addProduct(now, product));
   });
-  const step = useLatest((line: CartLine, qty: Decimal) => change((now) => setQuantity(now, line.key, qty)));
+  const updateQuantity = useLatest((line: CartLine, qty: Decimal) =>
+    change((now) => setQuantity(now, line.key, qty)),
+  );
   const renderTile = useCallback(
     (product: Product) => {
       const line = lineOfProduct(cart, product.id);
       const price = line ? entryOfLine(line, cart.foreign).unitPrice : converted(product.price, cart.foreign);
-      const handlers = { onAdd: add, onQuantity: step, onEdit: setEdited };
+      const handlers = { onAdd: addToCart, onQuantity: updateQuantity, onEdit: setEdited };
       return (
         <ProductTile product={product} line={line} price={format.money(price, bill.currency)} {...handlers} />
       );
     },
-    [cart, bill.currency, format, add, step],
+    [cart, bill.currency, format, addToCart, updateQuantity],
   );
 
   const typeItem = (): void => setNewLine(parseProductQuery(query));
@@ -92,10 +95,11 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
   function addByCode(code: string): void {
     const [product, another] = findProductsByBarcode(products, code);
     if (!product || another) return;
-    add(product);
+    addToCart(product);
     setTyped('');
   }
 
+  const showsManualLines = products.length === 0 && cart.lines.length > 0 && query === '';
   const empty = query ? (
     <BlankState
       icon="magnify"
@@ -105,7 +109,7 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
   ) : (
     <BlankState
       icon="basket-outline"
-      title={t('selling.empty.title')}
+      title={filter ? t('selling.empty.category') : t('selling.empty.title')}
       message={t('selling.empty.message')}
       action={{ label: t('selling.line.add'), icon: 'pencil-plus-outline', onPress: typeItem }}
     >
@@ -127,6 +131,7 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
           <View style={styles.fill}>
             <SearchBox
               label={t('selling.search')}
+              placeholder={t('common.search')}
               value={typed}
               onChange={setTyped}
               onSubmitEditing={addByCode}
@@ -152,14 +157,18 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
         {query === '' && <CategoryChips value={categoryId} onChange={setCategoryId} />}
       </Column>
       <View style={styles.fill}>
-        <ItemList
-          items={matches}
-          columns={2}
-          keyOf={keyOf}
-          renderItem={renderTile}
-          resetKey={`${filter} ${query}`}
-          empty={empty}
-        />
+        {showsManualLines ? (
+          <ManualLineList cart={cart} onEdit={setEdited} onAdd={typeItem} />
+        ) : (
+          <ItemList
+            items={matches}
+            columns={2}
+            keyOf={keyOf}
+            renderItem={renderTile}
+            resetKey={`${filter} ${query}`}
+            empty={empty}
+          />
+        )}
       </View>
       {isScanning && (
         <SaleScanner

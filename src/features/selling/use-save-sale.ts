@@ -8,17 +8,19 @@ import { useBooks, useBusiness, useMe, useSave } from '@/src/providers';
 import { billOf, intentsOf, isOverDiscountLimit, type Bill } from './cart/bill';
 import type { Cart } from './cart/cart';
 
-/** What a sale's own screen is told about the save that opened it. */
+/** Route parameters that a save passes to the document screen. */
 export type SavedParams = { saved?: string; change?: string; next?: 'sell' | 'quick' };
 
-export interface Till {
-  /** Saves the draft, or a cart made from it, and opens the document in this screen's place. */
-  ringUp: (cart: Cart) => Promise<void>;
-  /** Why it was not saved, until the draft changes. */
+export interface SaleSaver {
+  /** Returns false and sets `failure` if a line exceeds the discount limit or a tender amount is invalid. */
+  validateSale: (cart: Cart) => boolean;
+  /** Saves `cart`, removes the draft, and replaces this screen with the document screen. */
+  saveSale: (cart: Cart) => Promise<void>;
+  /** The last validation or save error. It clears when the draft changes. */
   failure: string | null;
 }
 
-export function useRingUp(draftName: string, draft: unknown, next: SavedParams['next']): Till {
+export function useSaveSale(draftName: string, draft: unknown, next: SavedParams['next']): SaleSaver {
   const { t } = useTranslation();
   const format = useFormat();
   const problemText = useProblemText();
@@ -27,29 +29,34 @@ export function useRingUp(draftName: string, draft: unknown, next: SavedParams['
   const { maxDiscountPct } = useMe();
   const { save } = useSave();
   const [failed, setFailed] = useState<{ draft: unknown; reason: string | null } | null>(null);
-  // It stays set after a save, so that a late tap on another button cannot try the same sale a second way.
-  const isTaken = useRef(false);
+  // Stays true after a successful save, so that a late tap on another button cannot submit the sale again.
+  const isSubmitted = useRef(false);
 
-  function objectionTo(cart: Cart, bill: Bill): string | null {
+  const computeBill = (cart: Cart): Bill => billOf(cart, business, books.today(), format.decimalMark);
+
+  function getValidationError(cart: Cart): string | null {
     const line = cart.lines.find((each) => isOverDiscountLimit(each, cart, maxDiscountPct));
     if (line) return t('selling.line.blocked', { name: line.name, limit: format.percent(maxDiscountPct) });
-    const mistyped = bill.tenders.find((tender) => tender.problem)?.problem;
-    if (!mistyped) return null;
-    return t('common.labelledValue', { label: t('selling.pay.amount'), value: problemText(mistyped) });
+    const tenderProblem = computeBill(cart).tenders.find((tender) => tender.problem)?.problem;
+    if (!tenderProblem) return null;
+    return t('common.labelledValue', { label: t('selling.pay.amount'), value: problemText(tenderProblem) });
   }
 
-  async function ringUp(cart: Cart): Promise<void> {
-    if (isTaken.current) return;
-    const bill = billOf(cart, business, books.today(), format.decimalMark);
-    const objection = objectionTo(cart, bill);
-    setFailed({ draft, reason: objection });
-    if (objection) return;
+  function validateSale(cart: Cart): boolean {
+    const reason = getValidationError(cart);
+    setFailed({ draft, reason });
+    return reason === null;
+  }
 
-    isTaken.current = true;
+  async function saveSale(cart: Cart): Promise<void> {
+    if (isSubmitted.current || !validateSale(cart)) return;
+
+    isSubmitted.current = true;
+    const bill = computeBill(cart);
     const intents = intentsOf(cart, bill, books.store.getState());
     const result = await save(intents, { draft: draftName, quiet: true });
     if (!result.ok) {
-      isTaken.current = false;
+      isSubmitted.current = false;
       setFailed({ draft, reason: result.problem && problemText(result.problem) });
       return;
     }
@@ -58,5 +65,5 @@ export function useRingUp(draftName: string, draft: unknown, next: SavedParams['
     router.replace({ pathname: '/documents/[id]', params: { id: cart.id, date: bill.date, ...saved } });
   }
 
-  return { ringUp, failure: failed && failed.draft === draft ? failed.reason : null };
+  return { validateSale, saveSale, failure: failed && failed.draft === draft ? failed.reason : null };
 }

@@ -12,23 +12,23 @@ import { CheckoutFooter } from './checkout/checkout-footer';
 import { CheckoutPane } from './checkout/checkout-pane';
 import { TilePane } from './tiles/tile-pane';
 import { useBill, useBuyer } from './use-bill';
-import { useRingUp } from './use-ring-up';
+import { useSaveSale } from './use-save-sale';
 
-interface SaleDeskProps {
+interface SaleFormProps {
   title: string;
   actions?: ReactNode;
   draftName: string;
   cart: Cart;
   change: ChangeCart;
   order: ReadonlySet<string>;
-  /** Heads the checkout, which then starts open. */
+  /** Rendered at the top of the checkout. When set, the checkout starts open. */
   notice?: ReactElement;
   onPark?: () => unknown;
   onClear?: () => unknown;
 }
 
 /** Tiles over a cart bar, with the checkout in a sheet. A wide screen has the checkout beside the tiles. */
-export function SaleDesk({
+export function SaleForm({
   draftName,
   cart,
   change,
@@ -37,19 +37,19 @@ export function SaleDesk({
   onPark,
   onClear,
   ...header
-}: SaleDeskProps): ReactElement {
+}: SaleFormProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useWideScreen();
   const bill = useBill(cart);
   const buyer = useBuyer(cart);
-  const till = useRingUp(draftName, cart, 'sell');
+  const saver = useSaveSale(draftName, cart, 'sell');
   const [isCheckingOut, setCheckingOut] = useState(notice !== undefined);
   const isEmpty = cart.lines.length === 0;
   if (isCheckingOut && isEmpty) setCheckingOut(false);
 
   const checkout = {
-    error: till.failure,
-    footer: <CheckoutFooter cart={cart} bill={bill} onSave={() => till.ringUp(cart)} onPark={onPark} />,
+    error: saver.failure,
+    footer: <CheckoutFooter cart={cart} bill={bill} saver={saver} onPark={onPark} />,
     children: (
       <>
         {notice}
@@ -64,9 +64,9 @@ export function SaleDesk({
       subtitle={buyer?.name}
       wide={isWide}
       scroll={false}
-      error={isWide || isCheckingOut ? null : till.failure}
+      error={isWide || isCheckingOut ? null : saver.failure}
       dock={
-        !isWide && <CartBar cart={cart} bill={bill} till={till} onCheckout={() => setCheckingOut(true)} />
+        !isWide && <CartBar cart={cart} bill={bill} saver={saver} onCheckout={() => setCheckingOut(true)} />
       }
     >
       <Row fill gap={0} align="stretch">
