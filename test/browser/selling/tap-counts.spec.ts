@@ -80,7 +80,7 @@ test('two catalog items on credit take 5 taps', async ({ shop, phone }) => {
   expect((await salesOnServer(shop, 2))[1]).toMatchObject({ customerName: 'Ada Obi', due: '140.00' });
 });
 
-test('a double tap on Credit does not charge whoever comes under the thumb', async ({ shop, phone }) => {
+test('a double tap on Credit does not pick the customer row at the same position', async ({ shop, phone }) => {
   const { page } = phone;
   await page.clock.install();
   await phone.open('/sell');
@@ -92,7 +92,8 @@ test('a double tap on Credit does not charge whoever comes under the thumb', asy
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   await expect(page.getByText('Charge $100 to…')).toBeAttached();
   await page.clock.runFor(200);
-  await expect(page.getByText('Neighbour 15', { exact: true })).toBeAttached();
+  // Six of these rows reach past the position of the Credit button.
+  await expect(page.getByText(/^Neighbour/).nth(5)).toBeAttached();
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   await page.clock.resume();
 
