@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { countChanges, type Changes, type Collection } from '@/core/collections';
 import { instantAt, type Instant } from '@/core/dates';
+import type { Member } from '@/core/records';
 import { WorkingSet } from '@/core/working-set';
 
 import type { Database, Sql } from '../db/database';
@@ -32,6 +33,9 @@ export interface Saved {
 /** The only way that records change. Its transaction must hold the business's lock before it is opened. */
 export class LockedBooks extends WorkingSet {
   private recordsChanged = 0;
+  private unsaved = new WorkingSet(this);
+  private head: Commit;
+  private savedMembers: readonly Member[] = [];
 
   private constructor(
     private readonly sql: Sql,
@@ -41,11 +45,19 @@ export class LockedBooks extends WorkingSet {
     readonly now: Instant,
   ) {
     super(stored);
+    this.head = stored.head;
   }
 
   static async open(sql: Sql, businessId: string, questions: Questions = {}): Promise<LockedBooks> {
     const now = instantAt(Date.now());
-    return new LockedBooks(sql, businessId, await StoredBooks.open(sql, businessId, now, questions), now);
+    const books = new LockedBooks(
+      sql,
+      businessId,
+      await StoredBooks.open(sql, businessId, now, questions),
+      now,
+    );
+    books.savedMembers = await books.list('members');
+    return books;
   }
 
   /** A few small writes can touch very long documents. Once full, save these books and open them afresh. */
@@ -55,20 +67,23 @@ export class LockedBooks extends WorkingSet {
 
   override commit(changes: Changes): void {
     super.commit(changes);
+    this.unsaved.commit(changes);
     this.recordsChanged += countChanges(changes);
   }
 
   /**
-   * Stores what was committed to these books; call it once. Receipts take their versions before records do,
-   * so a reader never holds the effect of its own write without the receipt for it.
+   * Stores the changes committed since the previous call, which must have finished. Changes committed while
+   * this call is in progress belong to the next one. `receipts` get lower versions than the records, so a
+   * reader never receives the effect of its own write without the receipt for it.
    */
   async save(writer?: Writer, receipts: readonly Receipt[] = []): Promise<Saved> {
-    const changes = this.changes();
+    const changes = this.unsaved.changes();
+    this.unsaved = new WorkingSet(this);
     const changed = Object.keys(changes) as Collection[];
     const json = Object.fromEntries(
       changed.map((collection) => [collection, JSON.stringify(changes[collection])]),
     );
-    const before = this.stored.head;
+    const before = this.head;
     if (changed.length + receipts.length === 0) return { before, after: before, changes, json, receipts };
 
     const shape = shapeFor(changed);
@@ -82,9 +97,13 @@ export class LockedBooks extends WorkingSet {
     const values = [this.businessId, version, nonce, writer?.uid, writer?.deviceId, ...lists];
     await this.sql.query(saveStatement(shape), values);
 
-    if (changes.members)
-      await updateInvitations(this.sql, await this.stored.list('members'), changes.members);
-    return { before, after: { version, nonce }, changes, json, receipts };
+    if (changes.members) {
+      await updateInvitations(this.sql, this.savedMembers, changes.members);
+      // `updateInvitations` uses the first match by id, so the newest versions go first.
+      this.savedMembers = [...changes.members, ...this.savedMembers];
+    }
+    this.head = { version, nonce };
+    return { before, after: this.head, changes, json, receipts };
   }
 }
 

@@ -54,6 +54,17 @@ export class StoredBooks implements BookSource {
     return books;
   }
 
+  /** Loads, in one statement, the answers to `questions` that are not cached yet. */
+  async prefetch(questions: Questions): Promise<void> {
+    const uncached: Questions = {};
+    for (const [question, ids] of Object.entries(questions) as [Question, Iterable<string>][]) {
+      const cache = this.known(question);
+      const uncachedIds = [...ids].filter((id) => !cache.has(id));
+      if (uncachedIds.length > 0) uncached[question] = uncachedIds;
+    }
+    if (Object.keys(uncached).length > 0) await this.load(uncached);
+  }
+
   async business(): Promise<Business | null> {
     return this.shop;
   }

@@ -1,4 +1,4 @@
-import pg, { type Client } from 'pg';
+import pg, { type Client, type ClientConfig } from 'pg';
 import { Sequelize } from 'sequelize';
 
 import { SetupError } from '../settings';
@@ -110,10 +110,17 @@ export class Database implements Sql {
   }
 }
 
+/** Sends a statement without waiting for the previous result. Sequelize does not forward this `pg` option. */
+class PipelinedClient extends pg.Client {
+  constructor(config: ClientConfig) {
+    super({ ...config, pipeline: true });
+  }
+}
+
 export async function openDatabase(url: string, poolSize = 10): Promise<Database> {
   try {
     const sequelize = new Sequelize(url, {
-      dialectModule: pg,
+      dialectModule: { ...pg, Client: PipelinedClient },
       logging: false,
       pool: { max: poolSize, acquire: 30_000, idle: 60_000 },
       dialectOptions: { application_name: 'tillslate', connectionTimeoutMillis: 10_000, keepAlive: true },

@@ -6,11 +6,12 @@ import { correctedTime, type PushRequest, type WriteResult } from '@/core/protoc
 import { parseCommand, type Command } from '@/core/writes';
 
 import { LockedBooks, type Saved, type Writer } from '../books/locked-books';
-import type { Receipt } from '../books/stored-books';
+import type { Questions, Receipt } from '../books/stored-books';
 import type { Sql } from '../db/database';
 
 /** Documents can be very long, so only this many are read ahead; the rest are read as they are needed. */
 const FACTS_READ_AHEAD = 16;
+const CHUNK_SIZE = 64;
 
 export type Author = Writer & { email: string };
 
@@ -36,11 +37,21 @@ export function parseWrites({ writes, sentAt }: PushRequest, arrivedMs: number):
   });
 }
 
-/** Opens the books with all that these writes name outright already read. */
-export function openFor(sql: Sql, businessId: string, writes: readonly ParsedWrite[]): Promise<LockedBooks> {
-  const needs = needsOf(writes.flatMap(({ command }) => command ?? []));
+/** The records and receipts that the first chunk of `writes` refers to by id. */
+function getChunkQuestions(writes: readonly ParsedWrite[]): Questions {
+  const chunk = writes.slice(0, CHUNK_SIZE);
+  const needs = needsOf(chunk.flatMap(({ command }) => command ?? []));
   const facts = [...needs.facts].slice(0, FACTS_READ_AHEAD);
-  return LockedBooks.open(sql, businessId, { ...needs, facts, receipts: writes.map(({ id }) => id) });
+  return { ...needs, facts, receipts: chunk.map(({ id }) => id) };
+}
+
+/** Opens the books with the first chunk of `writes` prefetched. */
+export function openBooksForWrites(
+  sql: Sql,
+  businessId: string,
+  writes: readonly ParsedWrite[],
+): Promise<LockedBooks> {
+  return LockedBooks.open(sql, businessId, getChunkQuestions(writes));
 }
 
 async function applyWrite(books: LockedBooks, write: ParsedWrite, author: Author): Promise<WriteResult> {
@@ -59,33 +70,71 @@ async function applyWrite(books: LockedBooks, write: ParsedWrite, author: Author
   }
 }
 
+interface AppliedChunk {
+  results: WriteResult[];
+  /** For the writes that were accepted for the first time. A refused write has none, so it can be retried. */
+  receipts: Receipt[];
+}
+
+/** Applies the first chunk of `writes` in memory: at least one write, and no more once `books` is full. */
+async function applyChunk(
+  books: LockedBooks,
+  writes: readonly ParsedWrite[],
+  author: Author,
+  batchReceipts: Map<string, Receipt>,
+): Promise<AppliedChunk> {
+  const chunk: AppliedChunk = { results: [], receipts: [] };
+  for (const write of writes.slice(0, CHUNK_SIZE)) {
+    const existingReceipt = batchReceipts.get(write.id) ?? (await books.stored.receipt(write.id));
+    const result = existingReceipt ?? (await applyWrite(books, write, author));
+    chunk.results.push(result);
+    if (result.ok && !existingReceipt) {
+      batchReceipts.set(write.id, result);
+      chunk.receipts.push(result);
+    }
+    if (books.isFull) break;
+  }
+  return chunk;
+}
+
 export interface Applied {
   results: WriteResult[];
-  /** The last part that was stored: all of it, unless the batch overfilled the books. */
+  /** The last chunk's save, which covers the whole batch only if that had one chunk. */
   saved: Saved;
 }
 
-/** Applies writes in order and stores them. A refusal leaves no receipt, so that write can be tried again. */
+/**
+ * Applies `writes` in order and stores them in the caller's transaction. While a chunk is applied in memory,
+ * PostgreSQL prefetches the next chunk and stores the previous one.
+ */
 export async function applyWrites(
   sql: Sql,
-  opened: LockedBooks,
+  openedBooks: LockedBooks,
   writes: readonly ParsedWrite[],
   author: Author,
 ): Promise<Applied> {
   const results: WriteResult[] = [];
-  const receipts = new Map<string, Receipt>();
-  let books = opened;
+  const batchReceipts = new Map<string, Receipt>();
+  let unsavedReceipts: Receipt[] = [];
+  let books = openedBooks;
 
-  for (const write of writes) {
+  while (results.length < writes.length) {
+    const remainingWrites = writes.slice(results.length);
     if (books.isFull && results.length > 0) {
-      await books.save(author, [...receipts.values()]);
-      receipts.clear();
-      books = await openFor(sql, books.businessId, writes.slice(results.length));
+      await books.save(author, unsavedReceipts);
+      unsavedReceipts = [];
+      books = await openBooksForWrites(sql, books.businessId, remainingWrites);
     }
-    const first = receipts.get(write.id) ?? (await books.stored.receipt(write.id));
-    const result = first ?? (await applyWrite(books, write, author));
-    if (result.ok && !first) receipts.set(write.id, result);
-    results.push(result);
+    const tasks = [
+      books.stored.prefetch(getChunkQuestions(remainingWrites.slice(CHUNK_SIZE))),
+      books.save(author, unsavedReceipts),
+      applyChunk(books, remainingWrites, author, batchReceipts),
+    ] as const;
+    // A failure releases the connection, so no task may still be running when one is thrown.
+    await Promise.allSettled(tasks);
+    const [, , chunk] = await Promise.all(tasks);
+    results.push(...chunk.results);
+    unsavedReceipts = chunk.receipts;
   }
-  return { results, saved: await books.save(author, [...receipts.values()]) };
+  return { results, saved: await books.save(author, unsavedReceipts) };
 }

@@ -5,7 +5,7 @@ import { admit, membershipOf, type Membership } from '../accounts/membership';
 import { hasCommitSql, isSameCommit } from '../books/commit';
 import type { Saved } from '../books/locked-books';
 import { prepared, type Database, type Sql } from '../db/database';
-import { applyWrites, openFor, type Author, type ParsedWrite } from './batch';
+import { applyWrites, openBooksForWrites, type Author, type ParsedWrite } from './batch';
 import type { Cursor } from './cursor';
 
 export interface Push {
@@ -33,7 +33,7 @@ async function checkHistory(sql: Sql, { businessId, commit }: Cursor): Promise<v
 /** Under the business's lock. Null if the author no longer belongs to it. */
 async function pushAsMember(sql: Sql, businessId: string, request: Push): Promise<Pushed | null> {
   const { author, cursor, writes } = request;
-  const books = await openFor(sql, businessId, writes);
+  const books = await openBooksForWrites(sql, businessId, writes);
   const business = await books.business();
   const member = (await books.list('members')).find(({ uid, deleted }) => uid === author.uid && !deleted);
   if (!business || !member) return null;
@@ -62,7 +62,7 @@ async function found(sql: Sql, write: ParsedWrite, author: Author): Promise<Writ
 
   // There is no row to lock yet, and another user may be founding under the same id.
   await sql.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [command.data.id]);
-  const books = await openFor(sql, command.data.id, [write]);
+  const books = await openBooksForWrites(sql, command.data.id, [write]);
   if (await books.business()) return { id, ok: false, error: problem('id_taken') };
   const { results } = await applyWrites(sql, books, [write], author);
   return results[0] as WriteResult;
