@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { router } from 'expo-router';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
 
 import { refuse } from '@/core/errors';
@@ -100,4 +100,23 @@ test('a time zone is found by its country', async () => {
   await type('Search', 'KENYA');
   await tap(/Nairobi/);
   expect(onChange).toHaveBeenCalledWith('Africa/Nairobi');
+});
+
+function focusSuggestedCost() {
+  function Form() {
+    return <BoundInput form={useRuledForm(RULES, { cost: '70.00' })} name="cost" label="Cost" autoFocus />;
+  }
+  renderParts({ index: Form });
+  fireEvent(screen.getByLabelText('Cost'), 'focus');
+}
+
+test('focus selects a suggested amount, so that typing replaces it', () => {
+  focusSuggestedCost();
+  expect(screen.getByLabelText('Cost')).toHaveProp('selection', { start: 0, end: 2 });
+});
+
+test('the selection is released after a frame, so that the caret can move', () => {
+  focusSuggestedCost();
+  act(() => jest.advanceTimersByTime(20));
+  expect(screen.getByLabelText('Cost').props.selection).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -61,6 +61,14 @@ export function TextField({
   const [revealed, setRevealed] = useState(false);
   const isSecret = content === 'password' || content === 'newPassword';
   const unitVariant = large ? 'title' : 'strong';
+  const [selection, setSelection] = useState<TextInputProps['selection']>();
+
+  // The selection is controlled for one frame only, so that the user can move the caret afterwards.
+  useEffect(() => {
+    if (!selection) return;
+    const frame = requestAnimationFrame(() => setSelection(undefined));
+    return () => cancelAnimationFrame(frame);
+  }, [selection]);
 
   return (
     <Labelled label={label} hint={hint} error={error}>
@@ -90,9 +98,12 @@ export function TextField({
           {...input}
           // react-native-web selects on a timer, which can catch and then replace the first key typed.
           selectTextOnFocus={Platform.OS !== 'web' && input.selectTextOnFocus}
+          selection={selection}
           onChangeText={onChange}
           onFocus={(event) => {
             setFocused(true);
+            // iOS ignores `selectTextOnFocus` with `autoFocus`, so typed digits would be appended to the value.
+            if (input.selectTextOnFocus && input.value !== '') setSelection({ start: 0, end: input.value.length });
             onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NO_MONEY, signOf, unsigned, type Decimal } from '@/core/decimal';
@@ -9,7 +9,7 @@ import { CustomerPicker } from '@/src/features/customers/customer-picker';
 import { useCustomerRow } from '@/src/features/customers/customer-row';
 import { useMark } from '@/src/features/sync';
 import { problemText, useFormat } from '@/src/i18n';
-import { useLatest, useMay, useToday } from '@/src/providers';
+import { useMay, useToday } from '@/src/providers';
 
 import { PlanCard } from './plan-card';
 import { usePaymentForm, type PaymentStart } from './use-payment-form';
@@ -21,7 +21,7 @@ interface PaymentFormProps extends PaymentStart {
 export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const rowOf = useCustomerRow();
+  const getRowProps = useCustomerRow();
   const today = useToday();
   const mayUndo = useMay('void');
   const [isPicking, setPicking] = useState(false);
@@ -30,31 +30,27 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
   const { form, customer, amount, balanceAfter, date, plan, writtenOff, suggestFor, save } =
     usePaymentForm(start);
 
-  // Focus selects the suggested amount, so digits replace it. In a browser `autoFocus` selects nothing.
-  const focusAmount = useLatest(() => form.focus('amount'));
-  useEffect(() => focusAmount(), [focusAmount]);
-
-  function outcomeOf(balance: Decimal): string {
+  function describeBalance(balance: Decimal): string {
     if (signOf(balance) === 0) return t('payments.after.settled');
-    const words = { amount: format.money(unsigned(balance)) };
-    return signOf(balance) > 0 ? t('payments.after.owes', words) : t('payments.after.credit', words);
+    const params = { amount: format.money(unsigned(balance)) };
+    return signOf(balance) > 0 ? t('payments.after.owes', params) : t('payments.after.credit', params);
   }
 
-  const forgiven = { amount: format.money(writtenOff) };
+  const writeOffParams = { amount: format.money(writtenOff) };
   const undoOffer = mayUndo ? (
     <Card>
       <Bound form={form} name="undoWriteOff">
         {(control) => (
           <SwitchRow
             label={t('customers.adjust.undoWriteOff')}
-            hint={t('payments.writeOff.hint', forgiven)}
+            hint={t('payments.writeOff.hint', writeOffParams)}
             {...control}
           />
         )}
       </Bound>
     </Card>
   ) : (
-    <Notice message={t('payments.writeOff.askOwner', forgiven)} />
+    <Notice message={t('payments.writeOff.askOwner', writeOffParams)} />
   );
 
   return (
@@ -73,7 +69,7 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
       )}
       <RowGroup>
         <ListRow
-          {...rowOf(customer)}
+          {...getRowProps(customer)}
           leading={null}
           trailing={<Icon name="chevron-down" size={20} tone="soft" />}
           onPress={() => setPicking(true)}
@@ -83,8 +79,9 @@ export function PaymentForm({ onChangeCustomer, ...start }: PaymentFormProps): R
         form={form}
         name="amount"
         label={t('common.amount')}
-        hint={balanceAfter && outcomeOf(balanceAfter)}
+        hint={balanceAfter && describeBalance(balanceAfter)}
         large
+        autoFocus
       />
       {writtenOff !== NO_MONEY && undoOffer}
       <Bound form={form} name="method">
