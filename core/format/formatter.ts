@@ -20,8 +20,6 @@ interface NumberFormatter {
   money: (amount: Decimal, currency?: string) => string;
   /** `+₦1,500` */
   signedMoney: (amount: Decimal, currency?: string) => string;
-  /** `NGN 1,500`, in ASCII for printers. */
-  isoMoney: (amount: Decimal, currency?: string) => string;
   /** `1,500.50`: money without its symbol. */
   amount: (amount: Decimal) => string;
   quantity: (value: Decimal) => string;
@@ -122,8 +120,6 @@ function numberFormatter({ language, country, currency: shopCurrency }: FormatSe
     decimalMark,
     money: (amount, currency = home) => withSymbol(minusOf(amount), amount, currency),
     signedMoney: (amount, currency = home) => withSymbol(plusOrMinusOf(amount), amount, currency),
-    isoMoney: (amount, currency = home) =>
-      `${currency} ${minusOf(amount)}${digits(amount, 2).replace(/[^\d.,]/g, ' ')}`.trim(),
     amount: (amount) => bare(minusOf(amount), amount, 2),
     quantity: (value) => bare(minusOf(value), value),
     signedQuantity: (value) => bare(plusOrMinusOf(value), value),

@@ -16,14 +16,22 @@ export interface SharedItem {
   to?: string | null;
 }
 
+/** The bytes that a printer received over one connection. */
+export interface PrintJob {
+  /** The physical width of that printer's print head. */
+  widthDots: number;
+  bytes: number[];
+}
+
 /** What left the app, and the world that it finds. Tests read the first and change the second. */
 export interface OutsideState {
   /** Oldest first. */
   shared: SharedItem[];
   scheduled: PlannedNotification[];
-  /** The bytes that the printer got: one list for each connection that sent any. */
-  printed: number[][];
+  printed: PrintJob[];
+  /** No device is in range. */
   printerOff: boolean;
+  bluetoothOff: boolean;
   contacts: PhoneContact[];
   /** As on an iPhone that shares only its first so many contacts. Null shares all. */
   contactsShared: number | null;
@@ -43,6 +51,7 @@ export function initialOutsideState(): OutsideState {
     scheduled: [],
     printed: [],
     printerOff: false,
+    bluetoothOff: false,
     contacts: [...SAMPLE_CONTACTS],
     contactsShared: null,
     hasScreenLock: true,

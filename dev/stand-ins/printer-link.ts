@@ -1,34 +1,48 @@
 import { refuse } from '@/core/errors';
-import type { NearbyDevice, PrinterConnection, PrinterLink } from '@/src/services/printer-link';
+import type { PrinterConnection, PrinterLink } from '@/src/services/printer-link';
 
-import type { Outside } from './outside';
+import type { Outside, PrintJob } from './outside';
 
-const PRINTER: NearbyDevice = { id: 'dev-printer', name: 'PT-210 receipt printer' };
-const PIECE_SIZE = 100;
+export const PRINTER_58 = { id: 'dev-printer-58', name: 'PT-210 (58 mm)' };
+export const PRINTER_80 = { id: 'dev-printer-80', name: 'RP-80 (80 mm)' };
+/** A scan is unfiltered, so it also reports devices that are not printers. */
+export const SPEAKER = { id: 'dev-speaker', name: 'Pocket speaker' };
 
-/** One printer, as strict as a real link about the size and the order of its pieces. */
+const WIDTH_DOTS_BY_ID = { [PRINTER_58.id]: 384, [PRINTER_80.id]: 576 };
+const MAX_CHUNK_BYTES = 100;
+
+/** Enforces a real link's limits: one connection, one write at a time and a maximum chunk size. */
 export function createPrinterLinkStandIn(outside: Outside): PrinterLink {
-  const inReach = (): boolean => !outside.state.printerOff && !outside.isDenied('bluetooth');
+  const { state } = outside;
+  let activeJob: PrintJob | null = null;
 
-  function open(): PrinterConnection {
-    const received: number[] = [];
-    let link: 'idle' | 'writing' | 'closed' = 'idle';
+  function requireRadio(): void {
+    if (outside.isDenied('bluetooth')) refuse('printer_unreachable');
+    if (state.bluetoothOff) refuse('bluetooth_off');
+  }
+
+  function openConnection(widthDots: number): PrinterConnection {
+    const job: PrintJob = { widthDots, bytes: [] };
+    let isWriting = false;
+    activeJob = job;
     return {
-      pieceSize: PIECE_SIZE,
+      pieceSize: MAX_CHUNK_BYTES,
       acknowledged: true,
-      async write(piece) {
-        if (link === 'closed' || !inReach()) refuse('printer_unreachable');
-        if (link === 'writing') throw new Error('A piece was sent before the last one was acknowledged');
-        if (piece.length > PIECE_SIZE) throw new Error(`A piece holds at most ${PIECE_SIZE} bytes`);
-        link = 'writing';
+      async write(chunk) {
+        if (activeJob !== job || state.printerOff || state.bluetoothOff) refuse('printer_unreachable');
+        if (isWriting) throw new Error('write was called before the previous write was acknowledged');
+        if (chunk.length > MAX_CHUNK_BYTES) {
+          throw new Error(`chunk.length=${chunk.length} exceeds pieceSize=${MAX_CHUNK_BYTES}`);
+        }
+        isWriting = true;
         await Promise.resolve();
-        if (link === 'writing') link = 'idle';
-        if (!outside.state.printed.includes(received)) outside.state.printed.push(received);
-        received.push(...piece);
+        isWriting = false;
+        if (!state.printed.includes(job)) state.printed.push(job);
+        job.bytes.push(...chunk);
         outside.changed();
       },
       async disconnect() {
-        link = 'closed';
+        if (activeJob === job) activeJob = null;
       },
     };
   }
@@ -36,12 +50,18 @@ export function createPrinterLinkStandIn(outside: Outside): PrinterLink {
   return {
     permission: { request: async () => !outside.isDenied('bluetooth') },
     async scan(onFound, signal) {
-      if (outside.isDenied('bluetooth')) refuse('printer_unreachable');
+      requireRadio();
       if (signal.aborted) return;
-      const stopped = new Promise((resolve) => signal.addEventListener('abort', resolve));
-      if (inReach()) onFound(PRINTER);
-      await stopped;
+      const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+      if (!state.printerOff) for (const device of [PRINTER_58, PRINTER_80, SPEAKER]) onFound(device);
+      await aborted;
     },
-    connect: async (id) => (id === PRINTER.id && inReach() ? open() : refuse('printer_unreachable')),
+    async connect(id) {
+      requireRadio();
+      if (id === SPEAKER.id) refuse('printer_unsupported');
+      const widthDots = WIDTH_DOTS_BY_ID[id];
+      if (!widthDots || state.printerOff || activeJob) refuse('printer_unreachable');
+      return openConnection(widthDots);
+    },
   };
 }

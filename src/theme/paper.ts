@@ -65,3 +65,6 @@ export const paperInks = {
 } as const satisfies Record<string, PaperInks>;
 
 export const stampInks = { paid: '#0b7349', void: '#c02626' } as const;
+
+/** A thermal printer prints only black dots. */
+export const slipInks = { ground: '#ffffff', text: '#000000' } as const;

@@ -3,6 +3,7 @@ import type { PlannedNotification } from '@/src/services/notifications';
 import { DENIABLE, type SharedItem } from '../outside';
 import { denialKey, type DevWindow, isDenied } from './dev-window';
 import { element } from './dom';
+import { renderPrintedPaper } from './printed-paper';
 
 const SHOWN_ITEMS = 10;
 const LIMITED_CONTACTS = 3;
@@ -47,6 +48,7 @@ function switches(dev: DevWindow): HTMLElement[] {
   return [
     ...denials,
     toggle('Printer off', dev.printerOff, (off) => (dev.printerOff = off)),
+    toggle('Bluetooth off', dev.bluetoothOff, (off) => (dev.bluetoothOff = off)),
     toggle('No screen lock', !dev.hasScreenLock, (none) => (dev.hasScreenLock = !none)),
     toggle('Share only some contacts', dev.contactsShared !== null, (some) => {
       dev.contactsShared = some ? LIMITED_CONTACTS : null;
@@ -83,10 +85,7 @@ function logs(dev: DevWindow): HTMLElement[] {
       'Scheduled notifications',
       dev.scheduled.map((planned) => notificationRow(dev, planned)),
     ),
-    group(
-      'Printed',
-      newest(dev.printed).map((bytes) => element('p', {}, `${bytes.length} bytes`)),
-    ),
+    group('Printed', newest(dev.printed).map(renderPrintedPaper)),
   ];
 }
 

@@ -12,7 +12,7 @@ import { useOverlays } from './overlay';
 interface Toaster {
   show: (message: string, action?: Action) => void;
   /** Takes a sentence, or whatever was thrown. */
-  fail: (reason: unknown) => void;
+  fail: (reason: unknown, action?: Action) => void;
 }
 
 const GLANCE_MS = 3_000;
@@ -23,10 +23,11 @@ export function useToast(): Toaster {
   return useMemo(
     () => ({
       show: (message, action) => setToast({ message, action }),
-      fail: (reason) =>
+      fail: (reason, action) =>
         setToast({
           message: typeof reason === 'string' ? reason : problemText(problemOf(reason)),
           failed: true,
+          action,
         }),
     }),
     [setToast],

@@ -10,6 +10,7 @@ import { Page, Row } from '@/src/components/layout';
 import { Badge, Button, ButtonRow, Chip, ChipRow } from '@/src/components/ui';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
+import { usePrint } from '@/src/features/printer/use-print';
 import { SavedSheet } from '@/src/features/selling/saved-sheet';
 import { SyncBadge, SyncNotice } from '@/src/features/sync';
 import { useMay, useToday } from '@/src/providers';
@@ -29,6 +30,7 @@ export function DocumentScreen(): ReactElement {
   const { mayVoid, askToVoid, voidSheet } = useVoid();
   const [isSharing, setSharing] = useState(false);
   const { fact: document, paper, customer, isRefused } = live;
+  const { printButton, printFeedback } = usePrint(paper, { onShare: () => setSharing(true) });
 
   if (!document || !isDocument(document) || !paper) return <MissingFact live={live} />;
   const title = t(`common.documentType.${document.type}`);
@@ -46,16 +48,20 @@ export function DocumentScreen(): ReactElement {
       title={title}
       actions={live.isPending && <SyncBadge recordId={id} />}
       footer={
-        <ButtonRow>
-          {document.due !== NO_MONEY && (
-            <Button
-              variant="secondary"
-              label={t('documents.recordPayment')}
-              onPress={() => router.push(`/pay?customerId=${document.customerId}&docId=${id}`)}
-            />
-          )}
-          <Button icon="share-variant-outline" label={t('common.share')} onPress={() => setSharing(true)} />
-        </ButtonRow>
+        <>
+          {printFeedback}
+          <ButtonRow>
+            {document.due !== NO_MONEY && (
+              <Button
+                variant="secondary"
+                label={t('documents.recordPayment')}
+                onPress={() => router.push(`/pay?customerId=${document.customerId}&docId=${id}`)}
+              />
+            )}
+            {printButton}
+            <Button icon="share-variant-outline" label={t('common.share')} onPress={() => setSharing(true)} />
+          </ButtonRow>
+        </>
       }
     >
       <Row wrap gap={2} justify="space-between">
@@ -76,7 +82,7 @@ export function DocumentScreen(): ReactElement {
       {!live.isPending && <SyncNotice recordId={id} />}
       <PaperPreview paper={paper} />
       <FactLinks fact={document} customer={customer} />
-      <ShareSheet paper={paper} visible={isSharing} onClose={() => setSharing(false)} />
+      <ShareSheet paper={paper} showPrint={false} visible={isSharing} onClose={() => setSharing(false)} />
       {voidSheet}
       <SavedSheet document={document} paper={paper} />
     </Page>

@@ -7,6 +7,7 @@ import { Page, goBack } from '@/src/components/layout';
 import { Button, ButtonRow, Notice } from '@/src/components/ui';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
+import { usePrint } from '@/src/features/printer/use-print';
 import { SyncBadge, SyncNotice } from '@/src/features/sync';
 import { useFormat } from '@/src/i18n';
 
@@ -24,6 +25,7 @@ export function PaymentScreen(): ReactElement {
   const { mayVoid, askToVoid, voidSheet } = useVoid();
   const [isSharing, setSharing] = useState(false);
   const { fact: payment, paper, customer } = live;
+  const { printButton, printFeedback } = usePrint(paper, { onShare: () => setSharing(true) });
 
   if (!payment || !isPayment(payment) || !paper) return <MissingFact live={live} />;
   return (
@@ -31,10 +33,14 @@ export function PaymentScreen(): ReactElement {
       title={t('ledger.kind.payment')}
       actions={live.isPending && <SyncBadge recordId={id} />}
       footer={
-        <ButtonRow>
-          {saved ? <Button variant="secondary" label={t('common.done')} onPress={goBack} /> : null}
-          <Button icon="share-variant-outline" label={t('common.share')} onPress={() => setSharing(true)} />
-        </ButtonRow>
+        <>
+          {printFeedback}
+          <ButtonRow>
+            {saved ? <Button variant="secondary" label={t('common.done')} onPress={goBack} /> : null}
+            {printButton}
+            <Button icon="share-variant-outline" label={t('common.share')} onPress={() => setSharing(true)} />
+          </ButtonRow>
+        </>
       }
     >
       {saved && !payment.voided ? (
@@ -55,7 +61,7 @@ export function PaymentScreen(): ReactElement {
           onPress={() => askToVoid(payment)}
         />
       )}
-      <ShareSheet paper={paper} visible={isSharing} onClose={() => setSharing(false)} />
+      <ShareSheet paper={paper} showPrint={false} visible={isSharing} onClose={() => setSharing(false)} />
       {voidSheet}
     </Page>
   );

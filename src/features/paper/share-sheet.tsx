@@ -6,6 +6,7 @@ import { problemOf, refuse } from '@/core/errors';
 import { Sheet } from '@/src/components/feedback';
 import { Row } from '@/src/components/layout';
 import { AppText, Shortcut } from '@/src/components/ui';
+import { usePrint } from '@/src/features/printer/use-print';
 import { problemText, useFormat } from '@/src/i18n';
 
 import { isLong, joinDetails, type Paper } from './paper';
@@ -17,19 +18,22 @@ interface ShareSheetProps {
   paper: Paper;
   /** May be left out by a caller that mounts the sheet only while it is open. */
   visible?: boolean;
+  /** False where the screen has its own Print button. */
+  showPrint?: boolean;
   /** Also called once the paper has been handed to another app. */
   onClose: () => void;
 }
 
-/** Offers any paper as a PDF, a picture, a WhatsApp message or an SMS. */
+/** Offers any paper as a PDF, a picture, a WhatsApp message, an SMS or a printed slip. */
 export function ShareSheet({ visible = true, ...sheet }: ShareSheetProps): ReactElement | null {
   return visible ? <OpenShareSheet {...sheet} /> : null;
 }
 
-function OpenShareSheet({ paper, onClose }: ShareSheetProps): ReactElement {
+function OpenShareSheet({ paper, showPrint = true, onClose }: ShareSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const send = useSendPaper();
+  const { printButton, printFeedback } = usePrint(paper, { onLeave: onClose });
   const isDrawn = useDesignFonts(paper.design);
   const picture = useRef<View>(null);
   const [failure, setFailure] = useState<string | null>(null);
@@ -89,6 +93,8 @@ function OpenShareSheet({ paper, onClose }: ShareSheetProps): ReactElement {
           {t('paper.share.goesTo', { phone: format.leftToRight(paper.sendTo) })}
         </AppText>
       ) : null}
+      {printFeedback}
+      {showPrint && printButton}
     </Sheet>
   );
 }

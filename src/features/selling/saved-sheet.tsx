@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { isSale } from '@/core/collections';
 import { signOf, unsigned } from '@/core/decimal';
 import { field } from '@/core/fields';
-import type { Customer, Document } from '@/core/records';
+import type { Customer, Document, Sale } from '@/core/records';
 import { DoneSheet } from '@/src/components/feedback';
 import { Button, ButtonRow, Card, ValueRow } from '@/src/components/ui';
 import type { Paper } from '@/src/features/paper/paper';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
+import { usePrint } from '@/src/features/printer/use-print';
 import { useFormat } from '@/src/i18n';
 
 import { DoubleTapShield } from './double-tap-shield';
@@ -23,17 +24,22 @@ interface SavedSheetProps {
 
 /** Lies over a sale's own screen when a save has just opened it. */
 export function SavedSheet({ document, paper }: SavedSheetProps): ReactElement | null {
+  const { saved } = useLocalSearchParams<SavedParams>();
+  return saved === '1' && isSale(document) ? <OpenSavedSheet document={document} paper={paper} /> : null;
+}
+
+function OpenSavedSheet({ document, paper }: { document: Sale; paper: Paper }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const params = useLocalSearchParams<SavedParams>();
   const customer = useBuyer(document);
   const [isSending, setSending] = useState(false);
-  if (params.saved !== '1' || !isSale(document)) return null;
 
   const change = field.positiveMoney.safeParse(params.change).data;
   const total = format.money(document.total, document.currency);
   const account = customer && signOf(customer.balance) !== 0 ? customer : null;
   const close = (): void => router.setParams({ saved: undefined, change: undefined, next: undefined });
+  const { printButton, printFeedback } = usePrint(paper, { onShare: () => setSending(true), onLeave: close });
 
   return (
     <DoneSheet
@@ -43,6 +49,7 @@ export function SavedSheet({ document, paper }: SavedSheetProps): ReactElement |
       onClose={close}
       footer={
         <>
+          {printFeedback}
           <ButtonRow>
             <Button variant="secondary" label={t(`selling.saved.see.${document.type}`)} onPress={close} />
             <Button
@@ -51,6 +58,7 @@ export function SavedSheet({ document, paper }: SavedSheetProps): ReactElement |
               label={t('common.send')}
               onPress={() => setSending(true)}
             />
+            {printButton}
           </ButtonRow>
           <Button
             icon="plus"
@@ -67,7 +75,7 @@ export function SavedSheet({ document, paper }: SavedSheetProps): ReactElement |
           {account && <NewBalance customer={account} />}
         </Card>
       ) : null}
-      <ShareSheet paper={paper} visible={isSending} onClose={() => setSending(false)} />
+      <ShareSheet paper={paper} showPrint={false} visible={isSending} onClose={() => setSending(false)} />
     </DoneSheet>
   );
 }

@@ -6,6 +6,7 @@ import { lockout } from '@/core/rights';
 import { LoadingState } from '@/src/components/feedback';
 import { useBooksKeeper, useClock } from '@/src/providers';
 import type { Books } from '@/src/data/books';
+import { PrinterProvider } from '@/src/features/printer/printer-provider';
 import { ReminderScheduler } from '@/src/features/reminders/reminder-scheduler';
 import { PurchaseProvider } from '@/src/features/shop/purchase-provider';
 
@@ -17,12 +18,12 @@ import { ScreenStack } from './screen-stack';
 /** Whatever is mounted here can count on open books, a business and a member who is let in. */
 function OpenShop(): ReactElement {
   return (
-    <>
+    <PrinterProvider>
       <PurchaseProvider>
         <ScreenStack />
       </PurchaseProvider>
       <ReminderScheduler />
-    </>
+    </PrinterProvider>
   );
 }
 
