@@ -1,3 +1,4 @@
+import { signOf } from '../decimal';
 import english from '../locales/en/activity.json';
 import type { Activity, ActivityItem, ActivityItemList, ActivityParams } from '../records';
 import { fillIn, type Params } from '../wording';
@@ -18,7 +19,7 @@ const WARNING_PARAMS = ['manual', 'underpriced'] as const;
 const PLAIN_FORMATTER: ValueFormatter = {
   money: (amount, currency) => `${currency} ${amount}`,
   quantity: String,
-  signedQuantity: String,
+  signedQuantity: (value) => (signOf(value) > 0 ? `+${value}` : value),
   leftToRight: String,
 };
 
