@@ -1,5 +1,5 @@
 import type { Day, DayRange, Instant } from './dates';
-import { NO_MONEY, cents, money, negated, type Decimal } from './decimal';
+import { NO_MONEY, addMoney, cents, money, negated, subtractMoney, type Decimal } from './decimal';
 import { compareEntries, type Entry } from './entries';
 import type { Customer } from './records';
 
@@ -61,6 +61,16 @@ export function ledgerRows(entries: Iterable<Entry>): LedgerRow[] {
     }
   }
   return rows;
+}
+
+/**
+ * Rows newest first, with running balances computed backwards from the customer's `balance`. The balances are
+ * therefore correct even when `entries` holds only the newest part of the ledger.
+ */
+export function buildNewestRows(balance: Decimal, entries: readonly Entry[]): LedgerRow[] {
+  const rows = ledgerRows(entries).reverse();
+  const offset = subtractMoney(balance, rows[0]?.balance ?? balance);
+  return offset === NO_MONEY ? rows : rows.map((row) => ({ ...row, balance: addMoney(row.balance, offset) }));
 }
 
 export function statementOf(rows: readonly LedgerRow[], { from, to }: DayRange): Statement {

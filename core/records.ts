@@ -72,6 +72,8 @@ export interface Customer extends Editable {
   lastPaymentAmount: Decimal | null;
   /** When a reminder to this customer was last opened. */
   remindedAt: Instant | null;
+  /** The public statement link. Only the server sets it. */
+  statementUrl: string | null;
   deleted: boolean;
 }
 

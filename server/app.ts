@@ -12,6 +12,7 @@ import { logRequests } from './log';
 import { pictureRoutes } from './pictures/routes';
 import { premiumRoutes } from './premium/routes';
 import { safetyRoutes } from './safety/routes';
+import { createStatementLinkRouter } from './statement-link/routes';
 import { syncRoutes } from './sync/routes';
 
 export function createApp(context: Context, mount?: (app: Express) => void): Express {
@@ -39,6 +40,7 @@ export function createApp(context: Context, mount?: (app: Express) => void): Exp
   app.use(safetyRoutes(context));
   app.use(premiumRoutes(context));
   app.use(pictureRoutes(context));
+  app.use(createStatementLinkRouter(context));
 
   app.use(() => refuse('not_found'));
   app.use(answerErrors(log));

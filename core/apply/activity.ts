@@ -1,7 +1,7 @@
 import { dayIn } from '../dates';
 import { formatActivityDetail } from '../format/activity-text';
-import type { Activity, ActivityItem, ActivityItemList } from '../records';
-import type { Outcome, Step } from './step';
+import type { Activity, ActivityItem, ActivityItemList, Business } from '../records';
+import type { Outcome, WriteContext } from './step';
 
 const MAX_LISTED_ITEMS = 10;
 
@@ -10,8 +10,13 @@ export function truncateItems(items: readonly ActivityItem[]): ActivityItemList 
   return { items: items.slice(0, MAX_LISTED_ITEMS), totalCount: items.length };
 }
 
+interface ActivitySource {
+  business: Business;
+  context: Pick<WriteContext, 'writeId' | 'uid' | 'at'>;
+}
+
 export function buildActivity(
-  { business, context }: Step,
+  { business, context }: ActivitySource,
   { action, params: actionParams }: NonNullable<Outcome['deed']>,
   targetId: string,
 ): Activity {

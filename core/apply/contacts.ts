@@ -23,6 +23,7 @@ export async function saveCustomer(
     lastPaymentDate: null,
     lastPaymentAmount: null,
     remindedAt: null,
+    statementUrl: null,
     deleted: false,
   };
   const customer = edited(before, data, context);

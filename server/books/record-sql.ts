@@ -43,6 +43,14 @@ export function recordJson(collection: Collection, withCosts = true): string {
     ELSE ${objectJson(SALE, withCosts)} END`;
 }
 
+/** The JSON of only the fields in `keys`, so that PostgreSQL does not read the row's large columns. */
+export function buildPartialRecordJson(collection: Collection, keys: readonly string[]): string {
+  const buildJson = (fields: Fields): string =>
+    objectJson(Object.fromEntries(Object.entries(fields).filter(([key]) => keys.includes(key))), false);
+  if (collection !== 'documents') return buildJson(FIELDS[collection]);
+  return `CASE t.type WHEN 'credit_note' THEN ${buildJson(CREDIT_NOTE)} ELSE ${buildJson(SALE)} END`;
+}
+
 /** The items of a JSON array, without its brackets, from a query with one column. Null if there are none. */
 export function itemsJson(query: string): string {
   return `(SELECT string_agg(item, ',') FROM (${query}) AS items (item))`;

@@ -123,6 +123,7 @@ export const FIELDS: { [C in Collection]: Record<StoredKey<Records[C]>, Spec> } 
     lastPaymentDate: 'date?',
     lastPaymentAmount: 'numeric?',
     remindedAt: 'timestamptz?',
+    statementUrl: 'text?',
   },
   suppliers: { ...NAMED, phone: 'text?', note: 'text?' },
   reminders: {

@@ -197,6 +197,18 @@ test('a failed statement stores nothing, and the log holds no secrets or custome
   expect(server.output()).not.toMatch(new RegExp(`(?<!"pid":)\\b${await server.mailedCode(owner.email)}\\b`));
 });
 
+test("the log never holds a statement link's token", async () => {
+  const ada = customer();
+  await owner.save(ada);
+  const { body } = await owner.call<{ url: string }>('POST', `/customers/${ada.data.id}/link`);
+  const token = body.url.split('/').at(-1)!;
+  await fetch(`${server.url}/s/${token}`);
+  await fetch(`${server.url}/s/${token}/logo`);
+
+  await expect.poll(server.output, PATIENTLY).toContain('"route":"/:token/logo"');
+  expect(server.output()).not.toContain(token);
+});
+
 test('on SIGTERM it answers the push in hand, takes no more, and exits cleanly', async () => {
   const blocker = new Client(deployment.settings.DATABASE_URL);
   await blocker.connect();

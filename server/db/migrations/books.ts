@@ -100,7 +100,8 @@ CREATE TABLE customers (${STANDING},
   last_entry text,
   last_payment_date date,
   last_payment_amount ${MONEY},
-  reminded_at timestamptz
+  reminded_at timestamptz,
+  statement_url text
 );
 
 CREATE TABLE suppliers (${STANDING},
@@ -201,8 +202,10 @@ ${each(
 )}
 ${each(
   FACT_TABLES,
-  (table) => `CREATE INDEX ${table}_by_customer ON ${table} (business_id, customer_id, date)
-    WHERE customer_id IS NOT NULL AND date IS NOT NULL;`,
+  (table) => `CREATE INDEX ${table}_by_customer ON ${table} (business_id, customer_id, date, created_at, id)
+    WHERE customer_id IS NOT NULL AND date IS NOT NULL;
+  CREATE INDEX ${table}_voids ON ${table} (business_id, customer_id, (voided->>'date'), (voided->>'at'), id)
+    WHERE voided IS NOT NULL;`,
 )}
 
 CREATE TABLE write_receipts (

@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
 import type { Entry } from '@/core/entries';
+import { buildNewestRows } from '@/core/ledger';
 import { cash, line, testShop } from '@/test/support/test-shop';
 
-import { refundable, rowsEndingAt, standingWriteOffs, writeOffsPaidBy } from './account';
+import { refundable, standingWriteOffs, writeOffsPaidBy } from './account';
 
 const entriesOf = (rows: { entry: Entry }[]) => [...new Set(rows.map(({ entry }) => entry))];
 
@@ -14,7 +15,7 @@ it('gives the newest rows their true balances before the oldest have arrived', a
   await shop.pay('70');
   const entries = entriesOf(shop.ledger());
 
-  const balances = (some: Entry[]) => rowsEndingAt(shop.balance(), some).map(({ balance }) => balance);
+  const balances = (some: Entry[]) => buildNewestRows(shop.balance(), some).map(({ balance }) => balance);
   expect(balances(entries)).toEqual(['30.00', '100.00', '250.00', '30.00']);
   expect(balances(entries.slice(1))).toEqual(['30.00', '100.00', '250.00']);
   expect(balances([])).toEqual([]);

@@ -1,19 +1,6 @@
 /** The arithmetic of one customer's ledger. */
-import { addMoney, cents, money, NO_MONEY, subtractMoney, sumCents, type Decimal } from '@/core/decimal';
+import { cents, money, NO_MONEY, sumCents, type Decimal } from '@/core/decimal';
 import { compareEntries, type Entry } from '@/core/entries';
-import { ledgerRows, type LedgerRow } from '@/core/ledger';
-
-/**
- * Newest first, and counted back from the customer's balance: that is known from the start on a new phone,
- * while the oldest entries arrive last.
- */
-export function rowsEndingAt(balance: Decimal, entries: readonly Entry[]): LedgerRow[] {
-  const rows = ledgerRows(entries).reverse();
-  const missing = subtractMoney(balance, rows[0]?.balance ?? balance);
-  return missing === NO_MONEY
-    ? rows
-    : rows.map((row) => ({ ...row, balance: addMoney(row.balance, missing) }));
-}
 
 /** Newest first. */
 export function standingWriteOffs(entries: readonly Entry[]): Entry[] {

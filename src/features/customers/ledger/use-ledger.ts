@@ -1,9 +1,9 @@
 import type { Entry } from '@/core/entries';
-import type { LedgerRow } from '@/core/ledger';
+import { buildNewestRows, type LedgerRow } from '@/core/ledger';
 import type { Customer } from '@/core/records';
 import { useBooks, useHistory, type HistoryAnswer } from '@/src/providers';
 
-import { rowsEndingAt, standingWriteOffs } from '../account';
+import { standingWriteOffs } from '../account';
 
 interface Ledger {
   rows: LedgerRow[];
@@ -17,7 +17,7 @@ export function useLedger(customer: Customer): HistoryAnswer<Ledger> {
       // Taken in the same moment as the entries: the rendered balance can be one change behind them.
       const { balance } = store.getState().customers.get(customer.id) ?? customer;
       const entries = await history.ledger(customer.id);
-      return { rows: rowsEndingAt(balance, entries), writeOffs: standingWriteOffs(entries) };
+      return { rows: buildNewestRows(balance, entries), writeOffs: standingWriteOffs(entries) };
     },
     [customer.id],
   );
