@@ -21,6 +21,13 @@ const light = {
   caution: '#8a5a00',
   cautionTint: '#fcf0d4',
 
+  // A chart scale from healthy to critical. Never used for text.
+  severity0: '#4f9d77',
+  severity1: '#e0b040',
+  severity2: '#e08434',
+  severity3: '#cc3f2e',
+  severity4: '#7d1a24',
+
   figure: '#80583a',
   figureFoot: '#62422a',
   slate: '#2e251b',
@@ -53,6 +60,12 @@ const dark: Colors = {
   badTint: '#42201d',
   caution: '#f0c060',
   cautionTint: '#3a2d10',
+
+  severity0: '#6fd3a2',
+  severity1: '#f0d070',
+  severity2: '#f0a050',
+  severity3: '#f2705c',
+  severity4: '#c8405f',
 
   figure: '#6b492f',
   figureFoot: '#503521',

@@ -109,7 +109,7 @@ test('a tap, from a cold start too, opens the ledger with a message to send', as
   await phone.tap('Share');
   expect((await phone.outside()).shared).toEqual([
     { kind: 'whatsapp', to: '2348035550141', text: 'Ada, ₦1,200 by Friday please' },
-    { kind: 'sms', to: '0803 555 0141', text: expect.stringContaining('₦1,200') },
+    { kind: 'sms', to: '+2348035550141', text: expect.stringContaining('₦1,200') },
     { kind: 'text', text: expect.stringContaining('0123456789') },
   ]);
 });

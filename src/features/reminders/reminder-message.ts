@@ -3,20 +3,24 @@ import type { Business, Customer } from '@/core/records';
 import { translatorFor } from '@/src/i18n/translator';
 
 type Shop = Pick<Business, 'name' | 'bank' | 'language' | 'country' | 'currency' | 'reminderMessage'>;
+export type Recipient = Pick<Customer, 'name' | 'balance' | 'statementUrl'>;
 
-/** What the owner may put in their own wording. They are the same in every language. */
+/** The placeholders of a template. They are the same in every language. */
 export const REMINDER_PLACEHOLDERS = { name: '{name}', amount: '{amount}', shop: '{shop}', bank: '{bank}' };
-type Placeholder = keyof typeof REMINDER_PLACEHOLDERS;
+export type Placeholder = keyof typeof REMINDER_PLACEHOLDERS;
 
-const PLACEHOLDER = /\{+\s*(name|amount|shop|bank)\s*\}+/gi;
+const PLACEHOLDER_PATTERN = /\{+\s*(name|amount|shop|bank)\s*\}+/gi;
 
-/** The wording of a shop that has not written its own. */
-export function standardReminder(language: string): string {
+/** The template of a shop whose `reminderMessage` is null. */
+export function getDefaultTemplate(language: string): string {
   return translatorFor(language)('reminders.message.standard', REMINDER_PLACEHOLDERS);
 }
 
-/** In the business's language. The balance and the bank details are added where the wording leaves them out. */
-export function reminderMessage(shop: Shop, customer: Pick<Customer, 'name' | 'balance'>): string {
+/**
+ * In the business's language. Appends the balance and the bank details if the template omits them, and the
+ * statement link if `customer` has one.
+ */
+export function buildReminderMessage(shop: Shop, customer: Recipient): string {
   const t = translatorFor(shop.language);
   const format = formatterFor(shop);
   const { bankName, accountName, accountNumber } = shop.bank ?? {};
@@ -27,17 +31,16 @@ export function reminderMessage(shop: Shop, customer: Pick<Customer, 'name' | 'b
   const values: Record<Placeholder, string> = { name: customer.name, amount, shop: shop.name, bank };
 
   const used = new Set<Placeholder>();
-  const body = (shop.reminderMessage || standardReminder(shop.language)).replace(
-    PLACEHOLDER,
-    (_, word: string) => {
-      const placeholder = word.toLowerCase() as Placeholder;
-      used.add(placeholder);
-      return values[placeholder];
-    },
-  );
+  const template = shop.reminderMessage || getDefaultTemplate(shop.language);
+  const body = template.replace(PLACEHOLDER_PATTERN, (_, name: string) => {
+    const placeholder = name.toLowerCase() as Placeholder;
+    used.add(placeholder);
+    return values[placeholder];
+  });
 
   const paragraphs = [body.trim()];
   if (!used.has('amount')) paragraphs.push(t('reminders.message.balance', { amount }));
   if (bank && !used.has('bank')) paragraphs.push(t('reminders.message.payTo', { bank }));
+  if (customer.statementUrl) paragraphs.push(t('reminders.message.link', { url: customer.statementUrl }));
   return paragraphs.join('\n\n');
 }

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Customer } from '@/core/records';
 import { Sheet } from '@/src/components/feedback';
 import { TextField } from '@/src/components/forms';
-import { Button, ButtonRow } from '@/src/components/ui';
 import { useFormat } from '@/src/i18n';
 import { useBusiness } from '@/src/providers';
 
-import { reminderMessage } from './reminder-message';
-import { useSendReminder, type ReminderChannel } from './use-send-reminder';
+import { ChannelButtons } from './channel-buttons';
+import { buildReminderMessage } from './reminder-message';
+import type { MessageChannel } from './use-open-message';
+import { useSendReminder } from './use-send-reminder';
 
 interface SendReminderSheetProps {
   customer: Customer;
@@ -20,15 +21,14 @@ export function SendReminderSheet({ customer, onClose }: SendReminderSheetProps)
   const { t } = useTranslation();
   const format = useFormat();
   const business = useBusiness();
-  const send = useSendReminder();
+  const sendReminder = useSendReminder();
   // Until it is edited the message follows the balance, which a sync may still change after a cold start.
   const [edited, setEdited] = useState<string | null>(null);
-  const text = edited ?? reminderMessage(business, customer);
+  const text = edited ?? buildReminderMessage(business, customer);
 
-  const by = (channel: ReminderChannel): { disabled: boolean; onPress: () => Promise<unknown> } => ({
-    disabled: text.trim() === '',
-    onPress: async () => (await send(customer, channel, text)) && onClose(),
-  });
+  async function sendAndClose(channel: MessageChannel): Promise<void> {
+    if (await sendReminder(customer, channel, text)) onClose();
+  }
 
   return (
     <Sheet
@@ -38,25 +38,7 @@ export function SendReminderSheet({ customer, onClose }: SendReminderSheetProps)
       }
       onClose={onClose}
       dirty={edited !== null}
-      footer={
-        <>
-          <Button icon="whatsapp" label={t('reminders.compose.whatsApp')} {...by('whatsApp')} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              icon="message-text-outline"
-              label={t('reminders.compose.sms')}
-              {...by('sms')}
-            />
-            <Button
-              variant="secondary"
-              icon="share-variant-outline"
-              label={t('common.share')}
-              {...by('share')}
-            />
-          </ButtonRow>
-        </>
-      }
+      footer={<ChannelButtons disabled={text.trim() === ''} onPress={sendAndClose} />}
     >
       <TextField
         multiline

@@ -1,32 +1,20 @@
-import { whatsAppDigits } from '@/core/format/phone';
 import type { Customer } from '@/core/records';
-import { useToast } from '@/src/components/feedback';
-import { useBusiness, useSave } from '@/src/providers';
-import { useServices } from '@/src/services';
+import { useSave } from '@/src/providers';
 
-export type ReminderChannel = 'whatsApp' | 'sms' | 'share';
+import { useOpenMessage, type MessageChannel } from './use-open-message';
 
-/** Opens the message in another app and notes that on the customer. Answers false, with a toast, if it did not open. */
+/** Opens `text` in another app and sets the customer's `remindedAt`. Resolves with whether the app opened. */
 export function useSendReminder(): (
   customer: Customer,
-  channel: ReminderChannel,
+  channel: MessageChannel,
   text: string,
 ) => Promise<boolean> {
-  const { sharing } = useServices();
-  const { country } = useBusiness();
+  const openMessage = useOpenMessage();
   const { save } = useSave();
-  const toast = useToast();
 
   return async ({ id, phone }, channel, text) => {
-    try {
-      if (channel === 'whatsApp') await sharing.openWhatsApp(phone && whatsAppDigits(phone, country), text);
-      else if (channel === 'sms') await sharing.openSms(phone, text);
-      else await sharing.shareText(text);
-    } catch (error) {
-      toast.fail(error);
-      return false;
-    }
-    await save({ type: 'customer.remind', data: { id } });
-    return true;
+    const isOpened = await openMessage(phone, channel, text);
+    if (isOpened) await save({ type: 'customer.remind', data: { id } });
+    return isOpened;
   };
 }

@@ -6,10 +6,11 @@ import { ledgerRows, statementOf } from '@/core/ledger';
 import { BlankState, FailedState, LoadingState } from '@/src/components/feedback';
 import { PeriodChips, periodOf } from '@/src/components/forms';
 import { Page } from '@/src/components/layout';
-import { Button, ProgressBar } from '@/src/components/ui';
+import { Button, ButtonRow, ProgressBar } from '@/src/components/ui';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
 import { useStationery } from '@/src/features/paper/use-stationery';
+import { StatementLinkSheet } from '@/src/features/statement-link/statement-link-sheet';
 import { useBooksState, useHistory, useToday } from '@/src/providers';
 
 import { coveredRange, statementPaper } from './statement-paper';
@@ -27,6 +28,7 @@ export function StatementScreen(): ReactElement {
   }));
   const [period, setPeriod] = useState(() => periodOf('allTime', today));
   const [isSharing, setSharing] = useState(false);
+  const [isLinkOpen, setLinkOpen] = useState(false);
 
   // Rows read while history is arriving would give a wrong opening balance, so none are kept from then.
   const isWhole = progress === null;
@@ -63,17 +65,28 @@ export function StatementScreen(): ReactElement {
       pinned={customer && <PeriodChips today={today} presets={PRESETS} value={period} onChange={setPeriod} />}
       footer={
         customer && (
-          <Button
-            icon="share-variant-outline"
-            label={t('common.share')}
-            disabled={!paper || error !== null}
-            onPress={() => setSharing(true)}
-          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="link-variant"
+              label={t('collect.link.title')}
+              onPress={() => setLinkOpen(true)}
+            />
+            <Button
+              icon="share-variant-outline"
+              label={t('common.share')}
+              disabled={!paper || error !== null}
+              onPress={() => setSharing(true)}
+            />
+          </ButtonRow>
         )
       }
     >
       {body()}
       {paper && <ShareSheet paper={paper} visible={isSharing} onClose={() => setSharing(false)} />}
+      {customer && isLinkOpen && (
+        <StatementLinkSheet customer={customer} onClose={() => setLinkOpen(false)} />
+      )}
     </Page>
   );
 }

@@ -8,12 +8,13 @@ import { Sheet } from '@/src/components/feedback';
 import { MenuRow, RowGroup } from '@/src/components/ui';
 import { ReminderSheet } from '@/src/features/reminders/reminder-sheet';
 import { SendReminderSheet } from '@/src/features/reminders/send-reminder-sheet';
+import { StatementLinkSheet } from '@/src/features/statement-link/statement-link-sheet';
 import { useMay } from '@/src/providers';
 
 import { AdjustmentSheet } from '../adjustment-sheet';
 
 export type LedgerSheet =
-  { name: 'menu' | 'send' | 'write_off' | 'refund' } | { name: 'reminder'; reminder?: Reminder };
+  { name: 'menu' | 'send' | 'link' | 'write_off' | 'refund' } | { name: 'reminder'; reminder?: Reminder };
 
 interface LedgerSheetsProps {
   customer: Customer;
@@ -28,6 +29,8 @@ export function LedgerSheets({ customer, sheet, onChange }: LedgerSheetsProps): 
       return <Menu customer={customer} onChange={onChange} />;
     case 'send':
       return <SendReminderSheet {...shared} />;
+    case 'link':
+      return <StatementLinkSheet {...shared} />;
     case 'reminder':
       return <ReminderSheet {...shared} reminder={sheet.reminder} />;
     default:
@@ -53,6 +56,12 @@ function Menu({ customer, onChange }: Omit<LedgerSheetsProps, 'sheet'>): ReactEl
           title={t('customers.edit')}
           subtitle={t('customers.ledger.editHint')}
           onPress={edit}
+        />
+        <MenuRow
+          icon="link-variant"
+          title={t('collect.link.title')}
+          subtitle={t('collect.link.menuHint')}
+          onPress={() => onChange({ name: 'link' })}
         />
         {mayAdjust && (
           <MenuRow
