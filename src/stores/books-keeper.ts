@@ -4,6 +4,7 @@ import { problemOf, refuse, type ErrorCode, type Problem } from '@/core/errors';
 import type { Account, Api } from '@/src/api/api';
 import { openBooks, type BooksSettings } from '@/src/data/books';
 import { eraseBooks, foundShop, type ShopDetails } from '@/src/data/lifecycle';
+import type { BooksOwner } from '@/src/data/storage/stored-books';
 import { takingTurns } from '@/src/data/storage/turns';
 import { scheduleSync, type SyncSchedule } from '@/src/data/sync/schedule';
 import type { Services } from '@/src/services';
@@ -84,8 +85,14 @@ export class BooksKeeper {
   /** For an account that was deleted: its books leave the phone, unsent writes included. */
   async signOutAndErase(account: Account): Promise<void> {
     await this.api.signOut();
-    const { businessId } = account;
-    if (businessId) await inTurn(() => eraseBooks(this.settingsFor(account, businessId)));
+    const { uid, businessId } = account;
+    if (businessId) await this.eraseClosedBooks({ uid, businessId });
+  }
+
+  /** Waits until the books of `owner` have closed, then erases them, unsent writes included. */
+  eraseClosedBooks(owner: BooksOwner): Promise<void> {
+    const { storage, files } = this.services;
+    return inTurn(() => eraseBooks({ ...owner, storage, files }));
   }
 
   private get account(): Account | null {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Action } from '../ui';
@@ -22,11 +23,14 @@ export interface Overlays {
   shown: string[];
   question: (Question & { resolve: (confirmed: boolean) => void }) | null;
   toast: Toast | null;
+  /** Rendered over the root view and over every open modal. */
+  cover: ReactNode;
   open: (id: string) => void;
   close: (id: string) => void;
   ask: (question: Question) => Promise<boolean>;
   answer: (confirmed: boolean) => void;
   setToast: (toast: Toast | null) => void;
+  setCover: (cover: ReactNode) => void;
 }
 
 export const DIALOG_ID = 'dialog';
@@ -54,6 +58,7 @@ export function createOverlays(handoverMs: number): StoreApi<Overlays> {
       shown: [],
       question: null,
       toast: null,
+      cover: null,
       open(id) {
         waiting.push(id);
         if (handover === undefined) showWaiting();
@@ -74,6 +79,7 @@ export function createOverlays(handoverMs: number): StoreApi<Overlays> {
         set({ question: null });
       },
       setToast: (toast) => set({ toast }),
+      setCover: (cover) => set({ cover }),
     };
   });
 }

@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { ThemeScope } from '../layout';
 import { ConfirmDialog } from './confirm';
-import { OverlaysContext, useOverlays } from './overlay';
+import { CoverHost, OverlaysContext, useOverlays } from './overlay';
 import { ROOT_ID, createOverlays, hostOf } from './overlays';
 import { ToastBanner } from './toast';
 
@@ -15,8 +15,10 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   return (
     <OverlaysContext value={overlays}>
       <ThemeScope style={styles.fill}>
-        {children}
-        <MessageHost id={ROOT_ID} />
+        <CoverHost>
+          {children}
+          <MessageHost id={ROOT_ID} />
+        </CoverHost>
       </ThemeScope>
     </OverlaysContext>
   );

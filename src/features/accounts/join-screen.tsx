@@ -6,7 +6,7 @@ import { Page } from '@/src/components/layout';
 import { AppText, Button } from '@/src/components/ui';
 import { useApi } from '@/src/providers';
 
-import { accountRule, besideFields } from './account-rules';
+import { accountRule, mapErrorsToFields } from './account-rules';
 import { joinShop } from './sign-in-calls';
 
 const RULES = { code: accountRule.invitationCode };
@@ -16,7 +16,7 @@ export function JoinScreen(): ReactElement {
   const api = useApi();
   const form = useRuledForm(RULES);
   const join = form.submit((claim) =>
-    joinShop(api, claim).catch(besideFields({ invitation_unknown: 'code' })),
+    joinShop(api, claim).catch(mapErrorsToFields({ invitation_unknown: 'code' })),
   );
   useLeaveGuard(form.dirty);
 

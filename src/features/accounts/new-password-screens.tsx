@@ -9,20 +9,20 @@ import { AppText, Button, IconButton } from '@/src/components/ui';
 import { useApi, useLanguage } from '@/src/providers';
 import { useServices } from '@/src/services';
 
-import { accountRule, besideFields } from './account-rules';
+import { accountRule, mapErrorsToFields } from './account-rules';
 import { CodeSent } from './code-sent';
 import { ResendButton } from './resend-button';
-import { askForCode, signInWithCode } from './sign-in-calls';
+import { requestCode, signInWithCode } from './sign-in-calls';
 
-/** Both prove an address by a mailed code and then set its password. Only the words differ. */
-type Errand = 'register' | 'reset';
+/** Both verify an email address by a mailed code and then set its password. Only the text differs. */
+type Mode = 'register' | 'reset';
 
 interface StepProps {
-  errand: Errand;
+  mode: Mode;
   email: string;
 }
 
-const WORDS = {
+const TEXT_KEYS = {
   register: {
     title: 'accounts.register.title',
     intro: 'accounts.register.intro',
@@ -40,23 +40,23 @@ const WORDS = {
 const EMAIL_RULES = { email: accountRule.email };
 const CODE_RULES = { code: accountRule.code, password: accountRule.newPassword };
 
-function EmailStep({ errand, email, onNext }: StepProps & { onNext: (email: string) => void }): ReactElement {
+function EmailStep({ mode, email, onNext }: StepProps & { onNext: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const { language } = useLanguage();
   const form = useRuledForm(EMAIL_RULES, { email });
   const send = form.submit(async (values) => {
-    await askForCode(api, values.email, language).catch(besideFields({ bad_email: 'email' }));
+    await requestCode(api, values.email, language).catch(mapErrorsToFields({ bad_email: 'email' }));
     onNext(values.email);
   });
 
   return (
     <Page
-      title={t(WORDS[errand].title)}
+      title={t(TEXT_KEYS[mode].title)}
       error={form.failure}
       footer={<Button label={t('accounts.code.send')} busy={form.busy} onPress={send} />}
     >
-      <AppText tone="soft">{t(WORDS[errand].intro)}</AppText>
+      <AppText tone="soft">{t(TEXT_KEYS[mode].intro)}</AppText>
       <BoundInput
         form={form}
         name="email"
@@ -77,7 +77,7 @@ function EmailStep({ errand, email, onNext }: StepProps & { onNext: (email: stri
   );
 }
 
-function CodeStep({ errand, email, onChangeEmail }: StepProps & { onChangeEmail: () => void }): ReactElement {
+function CodeStep({ mode, email, onChangeEmail }: StepProps & { onChangeEmail: () => void }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const { phone } = useServices();
@@ -85,16 +85,16 @@ function CodeStep({ errand, email, onChangeEmail }: StepProps & { onChangeEmail:
   const form = useRuledForm(CODE_RULES);
   const finish = form.submit(({ code, password }) =>
     signInWithCode(api, code, { email, password, deviceName: phone.name }).catch(
-      besideFields({ wrong_code: 'code' }),
+      mapErrorsToFields({ wrong_code: 'code' }),
     ),
   );
   useLeaveGuard(form.dirty);
 
   return (
     <Page
-      title={t(WORDS[errand].title)}
+      title={t(TEXT_KEYS[mode].title)}
       error={form.failure}
-      footer={<Button label={t(WORDS[errand].finish)} busy={form.busy} onPress={finish} />}
+      footer={<Button label={t(TEXT_KEYS[mode].finish)} busy={form.busy} onPress={finish} />}
     >
       <CodeSent email={email} />
       {/* A password manager files the new password under this field. */}
@@ -120,31 +120,31 @@ function CodeStep({ errand, email, onChangeEmail }: StepProps & { onChangeEmail:
       <BoundInput
         form={form}
         name="password"
-        label={t(WORDS[errand].password)}
+        label={t(TEXT_KEYS[mode].password)}
         hint={t('accounts.passwordHint', { least: PASSWORD_LENGTH.least })}
         content="newPassword"
         enterKeyHint="go"
         onSubmitEditing={finish}
       />
-      <ResendButton onResend={() => askForCode(api, email, language)} />
+      <ResendButton onResend={() => requestCode(api, email, language)} />
     </Page>
   );
 }
 
-function NewPasswordScreen({ errand }: { errand: Errand }): ReactElement {
+function NewPasswordScreen({ mode }: { mode: Mode }): ReactElement {
   const params = useLocalSearchParams<{ email?: string }>();
   const [{ email, hasCode }, setStep] = useState({ email: params.email ?? '', hasCode: false });
   return hasCode ? (
-    <CodeStep errand={errand} email={email} onChangeEmail={() => setStep({ email, hasCode: false })} />
+    <CodeStep mode={mode} email={email} onChangeEmail={() => setStep({ email, hasCode: false })} />
   ) : (
-    <EmailStep errand={errand} email={email} onNext={(next) => setStep({ email: next, hasCode: true })} />
+    <EmailStep mode={mode} email={email} onNext={(next) => setStep({ email: next, hasCode: true })} />
   );
 }
 
 export function RegisterScreen(): ReactElement {
-  return <NewPasswordScreen errand="register" />;
+  return <NewPasswordScreen mode="register" />;
 }
 
 export function ResetScreen(): ReactElement {
-  return <NewPasswordScreen errand="reset" />;
+  return <NewPasswordScreen mode="reset" />;
 }

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { BoundInput, useFormValue, useRuledForm } from '@/src/components/forms';
 import { Column, Page, Row } from '@/src/components/layout';
 import { AppText, Button, ButtonRow, Card, Notice } from '@/src/components/ui';
+import { LanguageButton } from '@/src/features/settings/language-button';
 import { useProblemText } from '@/src/i18n';
 import { useApi, useSessionEnd } from '@/src/providers';
 import { useServices } from '@/src/services';
 
 import { accountRule } from './account-rules';
 import { Brand } from './brand';
+import { ProviderSignIn } from './provider-sign-in';
 import { signInWithEmail } from './sign-in-calls';
 
 const RULES = { email: accountRule.email, password: accountRule.password };
@@ -29,6 +31,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Page
       onBack={null}
+      actions={<LanguageButton />}
       error={form.failure}
       footer={
         <ButtonRow>
@@ -72,6 +75,7 @@ export function SignInScreen(): ReactElement {
           />
         </Row>
       </Card>
+      <ProviderSignIn />
     </Page>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmDiscard, useToast } from '@/src/components/feedback';
 import { Bound, BoundInput, LocaleField, useFormValue, useRuledForm } from '@/src/components/forms';
-import { Column, Page } from '@/src/components/layout';
+import { Column, Page, Row } from '@/src/components/layout';
 import { AppText, Button, Fold, SectionHeading } from '@/src/components/ui';
+import { DeleteAccountButton } from '@/src/features/accounts/deletion/delete-account-button';
 import { Invitations } from '@/src/features/accounts/invitations';
 import { PictureField } from '@/src/features/pictures';
 import { useAccount, useApi, useBooksKeeper, useLanguage } from '@/src/providers';
@@ -92,7 +93,10 @@ export function SetupScreen(): ReactElement {
           <AppText variant="small" tone="soft" align="center">
             {t('start.signedInAs', { email: account?.email })}
           </AppText>
-          <Button variant="quiet" compact label={t('start.signOut')} onPress={signOut} />
+          <Row wrap gap={0} justify="center">
+            <Button variant="quiet" compact label={t('start.signOut')} onPress={signOut} />
+            <DeleteAccountButton />
+          </Row>
         </Column>
       </Column>
     </Page>

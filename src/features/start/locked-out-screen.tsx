@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { problem, type ErrorCode } from '@/core/errors';
 import { useToast } from '@/src/components/feedback';
 import { Notice } from '@/src/components/ui';
+import { DeleteAccountButton } from '@/src/features/accounts/deletion/delete-account-button';
 import { useProblemText } from '@/src/i18n';
 import { useBooks, useBooksState } from '@/src/providers';
 
@@ -32,6 +33,7 @@ export function LockedOutScreen({ reason }: { reason: ErrorCode }): ReactElement
       {count > 0 ? (
         <Notice tone="caution" icon="clock-outline" message={t('start.lockedOut.kept', { count })} />
       ) : null}
+      <DeleteAccountButton />
     </HoldingPage>
   );
 }

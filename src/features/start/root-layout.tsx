@@ -1,6 +1,7 @@
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
+import { useDeletionCheck } from '@/src/features/accounts/deletion/use-deletion-check';
 import { useAccount } from '@/src/providers';
 import { useTheme } from '@/src/theme';
 
@@ -21,6 +22,7 @@ export function RootLayout(): ReactElement | null {
   const hasShop = Boolean(account?.businessId);
   // A guard that turns a link away during the router's very first render leaves the address unchanged.
   const hasRouterStarted = useDeferredValue(true, false);
+  useDeletionCheck();
 
   if (!hasRouterStarted) return null;
   return (

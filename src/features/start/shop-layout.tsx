@@ -6,6 +6,7 @@ import { lockout } from '@/core/rights';
 import { LoadingState } from '@/src/components/feedback';
 import { useBooksKeeper, useClock } from '@/src/providers';
 import type { Books } from '@/src/data/books';
+import { AppLockProvider } from '@/src/features/app-lock/app-lock-provider';
 import { PrinterProvider } from '@/src/features/printer/printer-provider';
 import { ReminderScheduler } from '@/src/features/reminders/reminder-scheduler';
 import { PurchaseProvider } from '@/src/features/shop/purchase-provider';
@@ -46,5 +47,10 @@ function ShopDoor({ store }: Pick<Books, 'store'>): ReactElement {
 export function ShopLayout(): ReactElement {
   const { books, failure } = useStore(useBooksKeeper().store);
   if (failure) return <BooksFailedScreen problem={failure} />;
-  return books ? <ShopDoor store={books.store} /> : <LoadingState />;
+  if (!books) return <LoadingState />;
+  return (
+    <AppLockProvider>
+      <ShopDoor store={books.store} />
+    </AppLockProvider>
+  );
 }
