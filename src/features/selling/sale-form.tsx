@@ -76,6 +76,7 @@ export function SaleForm({
       <Sheet
         visible={isCheckingOut && !isWide}
         title={t('selling.checkout')}
+        subtitle={buyer?.name}
         onClose={() => setCheckingOut(false)}
         {...checkout}
       />

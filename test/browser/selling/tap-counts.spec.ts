@@ -80,7 +80,10 @@ test('two catalog items on credit take 5 taps', async ({ shop, phone }) => {
   expect((await salesOnServer(shop, 2))[1]).toMatchObject({ customerName: 'Ada Obi', due: '140.00' });
 });
 
-test('a double tap on Credit does not pick the customer row at the same position', async ({ shop, phone }) => {
+test('a double tap on Credit does not pick the customer row at the same position', async ({
+  shop,
+  phone,
+}) => {
   const { page } = phone;
   await page.clock.install();
   await phone.open('/sell');
