@@ -81,7 +81,7 @@ test('products come in from a workbook, with a column changed', async ({ openSho
 
 test('10,000 products import while the screen still answers', async ({ openShop, openPhone, server }) => {
   test.slow();
-  const patiently = { timeout: 120_000 };
+  const longTimeout = { timeout: 120_000 };
   const shop = await openShop({ premium: true });
   const phone = await openPhone(shop.owner, { route: '/import?kind=products' });
   const rows = Array.from(
@@ -89,20 +89,20 @@ test('10,000 products import while the screen still answers', async ({ openShop,
     (_, at) => `Item ${at},${at}.50,${5e12 + at},Shelf ${at % 40},${1 + (at % 9)}`,
   );
   await choose(phone, 'catalog.csv', `Name,Price,Barcode,Category,Stock\n${rows.join('\n')}`);
-  await expect(phone.button('Import 10,000 products')).toBeVisible(patiently);
+  await expect(phone.button('Import 10,000 products')).toBeVisible(longTimeout);
   await phone.tap('Import 10,000 products');
 
   // Progress is drawn and a tap is heard part of the way through, or there would be no rest to import.
   await expect(phone.text(/^[1-9][\d,]* of 10,000 saved$/)).toBeVisible();
   await phone.tap('Stop');
-  await expect(phone.text(/What was saved stays saved/)).toBeVisible(patiently);
+  await expect(phone.text(/What was saved stays saved/)).toBeVisible(longTimeout);
   await phone.screenshot('import-stopped');
   await phone.tap(/^Import [\d,]{3,5} products$/);
   await phone.screenshot('import-saving');
-  await expect(phone.button('See products')).toBeVisible(patiently);
+  await expect(phone.button('See products')).toBeVisible(longTimeout);
 
   const totals = `SELECT count(*)::int AS products, sum(stock_qty)::int AS stock FROM products WHERE business_id = '${shop.books.store.getState().business.id}'`;
-  await expect.poll(() => server.sql(totals), patiently).toEqual([{ products: 10_000, stock: 49_996 }]);
+  await expect.poll(() => server.sql(totals), longTimeout).toEqual([{ products: 10_000, stock: 49_996 }]);
 });
 
 test('the books go out as spreadsheets and a list of debtors', async ({ openShop, openPhone }) => {

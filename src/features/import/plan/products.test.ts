@@ -113,3 +113,15 @@ test('a quantity may have a unit', async () => {
   await shop.bring('products', 'Item,Price,Qty\nSoap,500,12 pcs\nBeans,300,2.5kg');
   expect(shop.list('products', 'stockQty').flat()).toEqual(['12', '2.5']);
 });
+
+test('a new product priced 0 is imported with a warning', async () => {
+  const shop = await importingShop();
+  expect((await shop.bring('products', 'Name,Price\nPen,0')).remarks).toEqual(['2 zeroPrice']);
+  expect(shop.named('products', 'Pen').price).toBe('0.00');
+});
+
+test('a price of 0 does not overwrite an existing price', async () => {
+  const shop = await importingShop();
+  await shop.write('product.save', { name: 'Pen', price: '60' });
+  expect((await shop.plan('products', 'Name,Price\nPen,0')).toSave).toEqual([]);
+});

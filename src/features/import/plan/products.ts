@@ -1,5 +1,5 @@
 import { barcodeKey, nameKey } from '@/core/catalog';
-import { quantity, thousandths, type Decimal } from '@/core/decimal';
+import { NO_MONEY, quantity, thousandths, type Decimal } from '@/core/decimal';
 import { field } from '@/core/fields';
 import type { Product } from '@/core/records';
 import type { Intent } from '@/src/data/saving';
@@ -117,16 +117,19 @@ export function productImporter(shop: Shop, categoryHeader = ''): Importer<Produ
     read: productReader(fold(categoryHeader).endsWith('s')),
     write({ reader, values, existing, id: newId }) {
       const { name, cost, category, stock, reorderLevel } = values;
-      const price = values.price ?? existing?.price ?? null;
+      // Other apps export 0 for an unset price, so it does not overwrite a price that the shop has entered.
+      const isUnsetPrice = values.price === NO_MONEY && !reader.ownId;
+      const price = (isUnsetPrice ? null : values.price) ?? existing?.price ?? values.price;
+      if (isUnsetPrice && !existing) reader.notes.push({ code: 'zeroPrice' });
       const intents: Intent[] = [];
-      const shown = { intents, amount: price, detail: values.barcode };
+      const preview = { intents, amount: price, detail: values.barcode };
       if (price === null) {
         reader.skip({ code: 'noPrice' });
-        return { ...shown, changed: [] };
+        return { ...preview, changed: [] };
       }
 
-      // Once the shop has counted an item, sales have moved on from whatever a list says.
-      const startsCount = stock !== null && !existing?.trackedSince;
+      // Once a product is tracked, its stock comes from its movements and the file's value is stale.
+      const startsTracking = stock !== null && !existing?.trackedSince;
       if (stock !== null && existing?.trackStock && stock !== existing.stockQty) {
         reader.notes.push({ code: 'stockKept', quantity: existing.stockQty });
       }
@@ -135,7 +138,7 @@ export function productImporter(shop: Shop, categoryHeader = ''): Importer<Produ
       const barcode = existing && codeOf(existing) === values.code ? null : values.barcode;
       const categoryId = category && categoryIdOf(category, intents);
       const edits = differences(
-        { name, price, barcode, cost, categoryId, reorderLevel, trackStock: startsCount || null },
+        { name, price, barcode, cost, categoryId, reorderLevel, trackStock: startsTracking || null },
         existing,
       );
       const changed = Object.keys(edits).map((key) => FIELD_OF[key] ?? (key as Field));
@@ -143,14 +146,14 @@ export function productImporter(shop: Shop, categoryHeader = ''): Importer<Produ
         intents.push({ type: 'product.save', data: { ...edits, id, name, price, deleted: false } });
       }
 
-      const delta = startsCount ? thousandths(stock) - thousandths(existing?.stockQty ?? '0') : 0n;
+      const delta = startsTracking ? thousandths(stock) - thousandths(existing?.stockQty ?? '0') : 0n;
       if (delta !== 0n) {
         intents.push({
           type: 'stock.adjust',
           data: { id: idFrom('stock', id), productId: id, qtyDelta: quantity(delta) },
         });
       }
-      return { ...shown, changed };
+      return { ...preview, changed };
     },
   };
 }
