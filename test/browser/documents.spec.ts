@@ -83,6 +83,7 @@ test('a 700-line invoice is abridged on screen, and whole in a PDF that repeats 
     dark: true,
   });
   await expect(paperOn(phone)).toContainText(/and 690 more lines.*Amount due₦699,999,999,993/);
+  await expect(phone.text('Amount due: ₦699,999,999,993')).toBeInViewport();
   await phone.checkScreen('document-long');
 
   await phone.tap('See all 700 lines');

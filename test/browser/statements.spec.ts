@@ -16,6 +16,7 @@ test('check 7: a statement of three rows is shared as a PDF with matching openin
 
   const phone = await openPhone(shop.owner, { route: `/customers/${customerId}/statement` });
   await expect(paperOn(phone)).toContainText('Closing balance₦1,150.50');
+  await expect(phone.text('Closing balance: ₦1,150.50')).toBeInViewport();
   await phone.checkScreen('statement');
 
   const { fileName, text } = await phone.pdf(() => share(phone, 'PDF'));

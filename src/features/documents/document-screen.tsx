@@ -8,6 +8,7 @@ import { entryOf } from '@/core/entries';
 import type { Document } from '@/core/records';
 import { Page, Row } from '@/src/components/layout';
 import { Badge, Button, ButtonRow, Chip, ChipRow } from '@/src/components/ui';
+import { formatHeadline } from '@/src/features/paper/paper';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
 import { usePrint } from '@/src/features/printer/use-print';
@@ -46,6 +47,7 @@ export function DocumentScreen(): ReactElement {
   return (
     <Page
       title={title}
+      subtitle={formatHeadline(paper)}
       actions={live.isPending && <SyncBadge recordId={id} />}
       footer={
         <>

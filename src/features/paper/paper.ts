@@ -77,6 +77,11 @@ export function joinDetails(parts: (string | null | undefined | false)[]): strin
   return parts.filter(Boolean).join(' · ') || undefined;
 }
 
+/** For a screen's subtitle: on a small phone the totals are off-screen until the user scrolls. */
+export function formatHeadline({ headline }: Paper): string | undefined {
+  return headline ? `${headline.label}: ${headline.value}` : undefined;
+}
+
 /** The name and the last column, with the columns between them as a line of small print. */
 export function narrowRow({ columns }: PaperTable, { cells, note, narrow }: PaperRow): NarrowRow {
   const nameAt = columns.findIndex(({ kind }) => kind === 'name');

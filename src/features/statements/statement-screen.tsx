@@ -7,6 +7,7 @@ import { BlankState, FailedState, LoadingState } from '@/src/components/feedback
 import { PeriodChips, periodOf } from '@/src/components/forms';
 import { Page } from '@/src/components/layout';
 import { Button, ButtonRow, ProgressBar } from '@/src/components/ui';
+import { formatHeadline } from '@/src/features/paper/paper';
 import { PaperPreview } from '@/src/features/paper/paper-preview';
 import { ShareSheet } from '@/src/features/paper/share-sheet';
 import { useStationery } from '@/src/features/paper/use-stationery';
@@ -61,7 +62,7 @@ export function StatementScreen(): ReactElement {
   return (
     <Page
       title={t('paper.statement.title')}
-      subtitle={customer?.name}
+      subtitle={paper ? formatHeadline(paper) : customer?.name}
       pinned={customer && <PeriodChips today={today} presets={PRESETS} value={period} onChange={setPeriod} />}
       footer={
         customer && (
