@@ -17,32 +17,42 @@ export interface HistoryAnswer<T> {
   retry: () => void;
 }
 
-interface Shown<T> {
-  question?: DependencyList;
+interface QueryResult<T> {
+  queryKey?: DependencyList;
   data?: T;
   error: Error | null;
 }
 
-/** Asks again when `deps` or the books change, but only while its screen is on top. */
+/**
+ * Runs `query` again when `deps` or the books change, but only while its screen is focused.
+ * `signal` aborts when `deps` change or the component unmounts, so that a long query can stop early.
+ */
 export function useHistory<T>(
-  query: (history: History) => Promise<T>,
+  query: (history: History, signal: AbortSignal) => Promise<T>,
   deps: DependencyList,
 ): HistoryAnswer<T> {
   const { history, store } = useBooks();
   const subscribe = useBooksSubscription();
   const focus = useFocus();
-  const ask = useLatest(() => query(history));
+  const runQuery = useLatest((signal: AbortSignal) => query(history, signal));
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const question = useShallow((list: DependencyList) => list)([attempt, ...deps]);
-  const [shown, setShown] = useState<Shown<T>>({ error: null });
+  const queryKey = useShallow((list: DependencyList) => list)([attempt, ...deps]);
+  const [result, setResult] = useState<QueryResult<T>>({ error: null });
 
   useEffect(() => {
-    const revision = (): number | null => (focus.isOnTop() ? store.getState().revision : null);
-    return watchHistory({ revision, subscribe }, ask, (outcome) =>
-      setShown(({ data }) => ({ question, data, ...outcome })),
+    const controller = new AbortController();
+    const getRevision = (): number | null => (focus.isOnTop() ? store.getState().revision : null);
+    const stopWatching = watchHistory(
+      { revision: getRevision, subscribe },
+      () => runQuery(controller.signal),
+      (outcome) => setResult(({ data }) => ({ queryKey, data, ...outcome })),
     );
-  }, [question, ask, store, subscribe, focus]);
+    return () => {
+      stopWatching();
+      controller.abort();
+    };
+  }, [queryKey, runQuery, store, subscribe, focus]);
 
-  const loading = shown.question !== question;
-  return { data: shown.data, loading, error: loading ? null : shown.error, retry };
+  const loading = result.queryKey !== queryKey;
+  return { data: result.data, loading, error: loading ? null : result.error, retry };
 }

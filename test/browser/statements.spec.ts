@@ -39,11 +39,7 @@ test('a statement cannot be shared while history is still arriving', async ({ op
   const shop = await openShop(LETTERHEAD);
   const { id } = await shop.addCustomer('Ada Obi', { owes: '500' });
   const phone = await openPhone(shop.owner, { route: null });
-  // The first page says that more is to come, and the connection drops before it does.
-  await phone.page.route('**/sync?*', async (route) => {
-    if (route.request().url().includes('since=')) return route.abort('internetdisconnected');
-    return route.fulfill({ json: { ...(await (await route.fetch()).json()), more: true, progress: 0.4 } });
-  });
+  await phone.interruptFirstSync();
   await phone.open(`/customers/${id}/statement`);
   await expect(phone.text('Older entries are still arriving')).toBeVisible();
   await expect(phone.button('Share')).toBeDisabled();

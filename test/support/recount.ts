@@ -122,3 +122,26 @@ export function checkByRecount({
     'document numbers',
   );
 }
+
+/** In cents of the business currency: positive if the shop received money when the fact was recorded. */
+function getMoneyReceived(fact) {
+  if (fact.tenders) return converted(sum(fact.tenders.map(({ amount }) => inCents(amount))), fact.fxRate);
+  if (fact.type === 'credit_note') return fact.refundMethod ? -inCents(fact.baseTotal) : 0n;
+  if (fact.kind) return fact.kind === 'refund' ? -inCents(fact.amount) : 0n;
+  return inCents(fact.amount);
+}
+
+/** The cents that a business received and paid out from `from` to `to`, counted over all of its records. */
+export function recountMoneyMoved({ documents = [], payments = [], adjustments = [] }, { from, to }) {
+  const amounts: bigint[] = [];
+  for (const fact of [...documents, ...payments, ...adjustments]) {
+    if (fact.date >= from && fact.date <= to) amounts.push(getMoneyReceived(fact));
+    if (fact.voided && fact.voided.date >= from && fact.voided.date <= to)
+      amounts.push(-getMoneyReceived(fact));
+  }
+  return {
+    received: sum(amounts.filter((amount) => amount > 0n)),
+    paidOut: -sum(amounts.filter((amount) => amount < 0n)),
+    net: sum(amounts),
+  };
+}

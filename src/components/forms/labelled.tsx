@@ -15,17 +15,20 @@ export interface FieldWords {
 /** A label above any control, and its hint or error below. */
 export function Labelled({
   label,
+  hideLabel,
   hint,
   error,
   children,
-}: FieldWords & { children: ReactNode }): ReactElement {
+}: FieldWords & { hideLabel?: boolean; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
   useUnfoldOnError(error);
   return (
     <View style={styles.labelled}>
-      <AppText variant="label" tone="soft">
-        {label}
-      </AppText>
+      {!hideLabel && (
+        <AppText variant="label" tone="soft">
+          {label}
+        </AppText>
+      )}
       {children}
       {error ? (
         <AppText role="alert" aria-live="polite" variant="label" tone="bad">

@@ -10,6 +10,8 @@ import { Labelled, useFieldStyles, type FieldWords } from './labelled';
 export interface PickerWords extends FieldWords {
   placeholder?: string;
   disabled?: boolean;
+  /** `label` is then used only in the accessible name. */
+  hideLabel?: boolean;
   /** Offers to empty the field. */
   onClear?: () => void;
 }
@@ -30,6 +32,7 @@ export function PickerField({
   onPress,
   onClear,
   label,
+  hideLabel,
   hint,
   error,
 }: PickerFieldProps): ReactElement {
@@ -44,7 +47,7 @@ export function PickerField({
   }
 
   return (
-    <Labelled label={label} hint={hint} error={error}>
+    <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <View style={[field.box, disabled && field.locked, error ? field.faulty : null]}>
         <Tappable
           aria-label={t('common.labelledValue', { label, value: shown })}

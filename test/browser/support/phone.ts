@@ -53,6 +53,10 @@ export class TestPhone {
     return this.top.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  getByTestId(testId: string): Locator {
+    return this.top.getByTestId(testId).filter({ visible: true });
+  }
+
   /** Taps a button by its name, or anything else by its locator. */
   async tap(target: Name | Locator): Promise<void> {
     this.taps += 1;
@@ -72,6 +76,14 @@ export class TestPhone {
   async goOnline(): Promise<void> {
     await this.page.unroute('**', dropApiCalls);
     await this.sync();
+  }
+
+  /** The first page reports that more history follows, and later pages fail until `page.unrouteAll()`. */
+  async interruptFirstSync(): Promise<void> {
+    await this.page.route('**/sync?*', async (route) => {
+      if (route.request().url().includes('since=')) return route.abort('internetdisconnected');
+      return route.fulfill({ json: { ...(await (await route.fetch()).json()), more: true, progress: 0.4 } });
+    });
   }
 
   /** Has the app ask the server now, in place of at its next poll. It does not wait for the answer. */

@@ -1,0 +1,1 @@
+export { DaySummaryScreen as default } from '@/src/features/day-summary/day-summary-screen';
