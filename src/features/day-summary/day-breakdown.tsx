@@ -1,20 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MovementKind } from '@/core/money-movements';
-import { METHOD_ICONS } from '@/src/components/forms';
-import {
-  AppText,
-  Avatar,
-  Icon,
-  IconDisc,
-  ListRow,
-  RowGroup,
-  SectionHeading,
-  type IconName,
-  type ListRowProps,
-} from '@/src/components/ui';
+import { AppText, RowGroup, SectionHeading } from '@/src/components/ui';
 import { joinDetails } from '@/src/features/paper/paper';
+import { BreakdownRow } from '@/src/features/reports/breakdown-row';
 import { useFormat } from '@/src/i18n';
 
 import type { DaySummary } from './build-day-summary';
@@ -36,28 +25,19 @@ interface PersonSectionProps extends SectionProps {
   onSelect: (uid: string) => void;
 }
 
-interface FlowListRowProps extends Pick<ListRowProps, 'leading' | 'onPress'> {
+interface FlowListRowProps {
   row: FlowRow;
+  onPress?: () => void;
 }
 
-const ICON_SIZE = 36;
-const KIND_ICONS: Record<MovementKind, IconName> = {
-  sale: 'cart-outline',
-  repayment: 'hand-coin-outline',
-  refund: 'cash-refund',
-  void: 'cancel',
-};
-
-function FlowListRow({ row: { name, flow, note }, leading, onPress }: FlowListRowProps): ReactElement {
+function FlowListRow({ row: { name, flow, note }, onPress }: FlowListRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <ListRow
-      leading={leading}
-      title={name}
-      subtitle={joinDetails([formatTwoWayFlow(flow, { t, format }), note])}
+    <BreakdownRow
+      name={name}
       amount={format.money(flow.net)}
-      trailing={onPress && <Icon name="chevron-right" size={20} tone="soft" />}
+      details={joinDetails([formatTwoWayFlow(flow, { t, format }), note])}
       onPress={onPress}
     />
   );
@@ -74,13 +54,9 @@ export function KindSection({ summary: { byKind } }: SectionProps): ReactElement
   return (
     <>
       <SectionHeading title={t('day.byKind')} />
-      <RowGroup testID="by-kind">
+      <RowGroup>
         {rows.map((row) => (
-          <FlowListRow
-            key={row.key}
-            row={row}
-            leading={<IconDisc name={KIND_ICONS[row.key]} size={ICON_SIZE} />}
-          />
+          <FlowListRow key={row.key} row={row} />
         ))}
       </RowGroup>
       {byKind.some(({ kind }) => kind === 'void') && (
@@ -98,13 +74,9 @@ export function MethodSection({ summary }: SectionProps): ReactElement {
   return (
     <>
       <SectionHeading title={t('day.byMethod')} />
-      <RowGroup testID="by-method">
+      <RowGroup>
         {buildMethodRows(summary.byMethod, { t, format }).map((row) => (
-          <FlowListRow
-            key={row.key}
-            row={row}
-            leading={<IconDisc name={METHOD_ICONS[row.key]} size={ICON_SIZE} />}
-          />
+          <FlowListRow key={row.key} row={row} />
         ))}
       </RowGroup>
     </>
@@ -117,12 +89,11 @@ export function PersonSection({ summary, directory, onSelect }: PersonSectionPro
   return (
     <>
       <SectionHeading title={t('day.byPerson')} />
-      <RowGroup testID="by-person">
+      <RowGroup>
         {buildPersonRows(summary.byPerson, directory, { t, format }).map((row) => (
           <FlowListRow
             key={row.key}
             row={row}
-            leading={<Avatar name={row.name} size={ICON_SIZE} />}
             // A summary that could not say whose it is would pass for the whole shop's.
             onPress={findPersonName(directory, row.key, t) ? () => onSelect(row.key) : undefined}
           />

@@ -1,7 +1,7 @@
 /** The wording of a day summary, shared by its screen and its paper. */
 import type { Drawer, MethodFlow, MoneyFlow, PersonTotals } from '@/core/day-summary';
 import { NO_MONEY, negated, signOf, unsigned, type Decimal } from '@/core/decimal';
-import type { Member, Method } from '@/core/records';
+import type { Member } from '@/core/records';
 import { joinDetails, type PaperFigure } from '@/src/features/paper/paper';
 import type { Localizer } from '@/src/features/reports/report-figures';
 import type { Translate } from '@/src/i18n';
@@ -28,17 +28,14 @@ export function findPersonName(
 }
 
 /** One line of a breakdown. */
-export interface FlowRow<Key extends string = string> {
-  key: Key;
+export interface FlowRow {
+  key: string;
   name: string;
   flow: MoneyFlow;
   note: string | undefined;
 }
 
-export function buildMethodRows(
-  byMethod: readonly MethodFlow[],
-  { t, format }: Localizer,
-): FlowRow<Method>[] {
+export function buildMethodRows(byMethod: readonly MethodFlow[], { t, format }: Localizer): FlowRow[] {
   return byMethod.map((flow) => ({
     key: flow.method,
     name: t(`common.method.${flow.method}`),

@@ -41,9 +41,11 @@ export function DaySummaryScreen(): ReactElement {
 
   const directory = { ownerUid, members };
   const requestedUid = uid && findPersonName(directory, uid, t) ? uid : null;
+  // The last page of history may change no record, so the end of the download is a dependency of its own.
+  const isRestoring = useBooksState(({ sync }) => sync.progress !== null);
   const { data, error, retry } = useHistory(
     () => buildDaySummary(books, day, requestedUid),
-    [day, requestedUid],
+    [day, requestedUid, isRestoring],
   );
   const summary = data?.day === day && !error ? data : undefined;
   const personName = data?.uid && findPersonName(directory, data.uid, t);
@@ -89,7 +91,7 @@ function DaySummaryView({ summary, directory, onCountSaved }: DaySummaryViewProp
         caption={formatFlow(summary, { t, format }) ?? t('day.noMovement')}
         testID="day-net"
       />
-      <Card testID="day-sales">
+      <Card>
         <FigureRows figures={buildSalesFigures(summary, { t, format })} />
       </Card>
       {summary.drawers.map((drawer) => (

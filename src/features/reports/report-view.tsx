@@ -8,15 +8,15 @@ import {
   AppText,
   Card,
   FigureCard,
-  Icon,
-  ListRow,
   Notice,
   RowGroup,
   SectionHeading,
+  type Action,
 } from '@/src/components/ui';
 import { joinDetails } from '@/src/features/paper/paper';
 import { useFormat } from '@/src/i18n';
 
+import { BreakdownRow } from './breakdown-row';
 import type { Report } from './build-report';
 import { LastSyncNotice, PartialHistoryNotice } from './completeness-notices';
 import { FigureRows } from './figure-rows';
@@ -109,22 +109,24 @@ function ProfitSection({ report }: SectionProps): ReactElement {
 function DebtSection({ report: { debt, creditGiven } }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const collectAction: Action = { label: t('home.shortcut.collect'), onPress: () => router.push('/collect') };
   return (
     <>
-      <SectionHeading title={t('reports.debt.heading')} />
-      <RowGroup testID="debt-outstanding">
-        <ListRow
-          title={t('reports.debt.owedToday')}
-          subtitle={debt.debtors > 0 ? t('home.debtors', { count: debt.debtors }) : null}
+      <SectionHeading
+        title={t('reports.debt.heading')}
+        action={debt.debtors > 0 ? collectAction : undefined}
+      />
+      <RowGroup>
+        <BreakdownRow
+          name={t('reports.debt.owedToday')}
           amount={format.money(debt.owed)}
-          trailing={<Icon name="chevron-right" size={20} tone="soft" />}
-          onPress={() => router.push('/collect')}
+          details={debt.debtors > 0 ? t('home.debtors', { count: debt.debtors }) : undefined}
         />
         {debt.credit !== NO_MONEY && (
-          <ListRow title={t('reports.debt.inCredit')} amount={format.money(debt.credit)} />
+          <BreakdownRow name={t('reports.debt.inCredit')} amount={format.money(debt.credit)} />
         )}
         {creditGiven !== NO_MONEY && (
-          <ListRow title={t('reports.debt.creditGiven')} amount={format.money(creditGiven)} />
+          <BreakdownRow name={t('reports.debt.creditGiven')} amount={format.money(creditGiven)} />
         )}
       </RowGroup>
     </>

@@ -9,7 +9,7 @@ import { Page } from '@/src/components/layout';
 import { ProgressBar } from '@/src/components/ui';
 import { PremiumGate, RoleGate } from '@/src/features/premium';
 import { useFormat } from '@/src/i18n';
-import { useBooks, useHistory, useToday } from '@/src/providers';
+import { useBooks, useBooksState, useHistory, useToday } from '@/src/providers';
 
 import { buildReport } from './build-report';
 import { buildReportPaper } from './report-paper';
@@ -47,9 +47,11 @@ function ReportsPage(): ReactElement {
   // A preset is resolved on every render, so that it follows the date past midnight.
   const period = selectedPeriod.preset === 'custom' ? selectedPeriod : periodOf(selectedPeriod.preset, today);
   const { from, to } = period.range;
+  // The last page of history may change no record, so the end of the download is a dependency of its own.
+  const isRestoring = useBooksState(({ sync }) => sync.progress !== null);
   const { data, loading, error, retry } = useHistory(
     (_history, signal) => buildReport(books, { from, to }, { signal, onProgress: setProgress }),
-    [from, to],
+    [from, to, isRestoring],
   );
   const report = loading || error ? undefined : data;
 

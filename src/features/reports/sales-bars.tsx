@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 
 import { ThemeScope } from '@/src/components/layout';
 import { useFormat } from '@/src/i18n';
-import { TYPE_SCALE, letteringFor, useTheme } from '@/src/theme';
+import { TYPE_SCALE, letteringFor, space, useTheme } from '@/src/theme';
 
 import { formatAmountTick, formatDateTick } from './axis-labels';
 import type { ChartSeries } from './chart-series';
@@ -75,5 +75,5 @@ export function SalesBars({ series, description, onSelect }: SalesBarsProps): Re
 }
 
 const styles = StyleSheet.create({
-  frame: { height: CHART_HEIGHT },
+  frame: { height: CHART_HEIGHT, marginHorizontal: space[1] },
 });

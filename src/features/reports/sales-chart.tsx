@@ -3,10 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, ListRow, RowGroup, SectionHeading } from '@/src/components/ui';
+import { Button, RowGroup, SectionHeading } from '@/src/components/ui';
 import { joinDetails } from '@/src/features/paper/paper';
 import { useFormat } from '@/src/i18n';
 
+import { BreakdownRow } from './breakdown-row';
 import type { Report } from './build-report';
 import { buildChartSeries, formatBucketName, type ChartBucket, type ChartSeries } from './chart-series';
 import { SalesBars } from './sales-bars';
@@ -30,7 +31,7 @@ export function SalesChart({ report: { range, days } }: { report: Report }): Rea
   return (
     <>
       <SectionHeading title={t(`reports.chart.heading.${unit}`)} />
-      <RowGroup testID="sales-chart">
+      <RowGroup>
         <BucketRow series={series} bucket={selected ?? peak} />
         <View>
           <SalesBars series={series} description={description} onSelect={setSelectedIndex} />
@@ -60,14 +61,13 @@ function BucketRow({ series: { unit, peak }, bucket }: BucketRowProps): ReactEle
   const format = useFormat();
   const isBest = bucket === peak && bucket.saleCount > 0;
   return (
-    <ListRow
-      title={formatBucketName(bucket, unit, format)}
-      subtitle={joinDetails([
+    <BreakdownRow
+      name={formatBucketName(bucket, unit, format)}
+      details={joinDetails([
         isBest && t(`reports.chart.best.${unit}`),
         t('home.sales', { count: bucket.saleCount }),
       ])}
       amount={format.money(bucket.netSales)}
-      trailing={<Icon name="chevron-right" size={20} tone="soft" />}
       onPress={() => router.push({ pathname: '/reports', params: { ...bucket.range } })}
     />
   );

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PRODUCT_METRICS, type ProductMetric, type ProductSales } from '@/core/report';
-import { AppText, Badge, ListRow, PillTabs, RowGroup, SectionHeading } from '@/src/components/ui';
+import { AppText, PillTabs, RowGroup, SectionHeading } from '@/src/components/ui';
 import { joinDetails } from '@/src/features/paper/paper';
 import { useFormat } from '@/src/i18n';
 
+import { BreakdownRow } from './breakdown-row';
 import type { Report } from './build-report';
 
 export function TopProducts({ report }: { report: Report }): ReactElement {
@@ -19,7 +20,7 @@ export function TopProducts({ report }: { report: Report }): ReactElement {
       <SectionHeading title={t('reports.products.heading')} />
       <PillTabs label={t('reports.products.rankBy')} options={options} value={metric} onChange={setMetric} />
       {products.length > 0 && (
-        <RowGroup testID="top-products">
+        <RowGroup>
           {products.map((product) => (
             <ProductRow key={product.key} product={product} metric={metric} />
           ))}
@@ -42,11 +43,11 @@ function ProductRow({ product, metric }: { product: ProductSales; metric: Produc
   );
 
   return (
-    <ListRow
-      title={product.name}
-      subtitle={joinDetails(details)}
+    <BreakdownRow
+      name={product.name}
       amount={formatMetric(metric)}
-      badges={product.hasUncostedLines && <Badge tone="caution" label={t('reports.products.noCost')} />}
+      details={joinDetails(details)}
+      warning={product.hasUncostedLines ? t('reports.products.noCost') : undefined}
     />
   );
 }
