@@ -20,8 +20,9 @@ table { width: 100%; border-collapse: collapse; font-size: .9375rem }
 th, td { padding: 0 0 .5rem; text-align: start; vertical-align: top }
 td { padding-top: .5rem; border-top: 1px solid var(--hairline) }
 th + th, td + td { padding-inline-start: .75rem; text-align: end; overflow-wrap: normal; font-variant-numeric: tabular-nums }
-td + td b { white-space: nowrap }
-footer { padding: .5rem; text-align: center }
+th + th, td + td b { white-space: nowrap }
+td span { display: inline-block }
+footer { padding: .5rem; text-align: center; text-wrap: balance }
 .balance { gap: 0; padding: 1.25rem; border: 0; background: var(--figure); color: #fff; --soft: #f4e6d5; print-color-adjust: exact }
 .balance h2 { margin-bottom: .75rem; font-size: 1rem; font-weight: 600 }
 .balance strong { font-size: 2.25rem; line-height: 1.25 }

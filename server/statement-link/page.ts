@@ -89,7 +89,7 @@ function renderPaymentDetails(locale: Locale, shop: PublicShop): Html {
 function renderRow(locale: Locale, row: LedgerRow): Html {
   const { format, translateLedger } = locale;
   const { title, detail } = ledgerWords(row, translateLedger, format);
-  const subtitle = [format.day(row.date), detail].filter(Boolean).join(' · ');
+  const subtitle = html`${format.day(row.date)}${detail && html` · <span>${detail}</span>`}`;
   const amount = html`<b class="${signOf(row.amount) < 0 && 'credit'}">${format.signedMoney(row.amount)}</b>`;
   return html`<tr>
     <td><b>${title}</b> <small>${subtitle}</small></td>

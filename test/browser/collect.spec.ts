@@ -58,9 +58,9 @@ test('a band filters the list to the part of each debt in it', async ({ openShop
     '1–30 days₦0',
     '31–60 days₦800',
     '61–90 days₦0',
-    '90+ days₦1,000',
+    'Over 90₦1,000',
   ]);
-  await phone.tap(getBand(phone, '90+ days'));
+  await phone.tap(getBand(phone, 'Over 90'));
   await expect(getRows(phone)).toHaveText([/^Ada ObiLast paid ₦500 on .*₦1,000of ₦1,300$/]);
   await phone.checkScreen('collect-band');
 });
@@ -77,6 +77,21 @@ test('after a restart the next debtor is offered', async ({ openShop, openPhone 
   await expect(getNextDebtor(phone)).toHaveText('Next: Bola Ade₦800 · 40 days late');
 });
 
+test('a double tap reminds one debtor', async ({ openShop, openPhone }) => {
+  const shop = await openShop(NIGERIA);
+  await addDebtor(shop, 'Ada Obi', '1500', 100, '0803 555 0141');
+  await addDebtor(shop, 'Bola Ade', '800', 40, '0803 555 0142');
+  const phone = await openPhone(shop.owner, { route: '/collect' });
+  await expect(getNextDebtor(phone)).toContainText('Ada Obi');
+  // With the clock paused, the cooldown outlasts both taps however slow the machine is.
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+
+  await phone.tap('WhatsApp');
+  await expect(getNextDebtor(phone)).toContainText('Bola Ade');
+  await phone.button('WhatsApp').tap({ force: true });
+  expect(await getMessages(phone)).toHaveLength(1);
+});
+
 test('a skipped debtor is offered again on request', async ({ openShop, openPhone }) => {
   const shop = await openShop(NIGERIA);
   await addDebtor(shop, 'Ada Obi', '1500', 100, '0803 555 0141');
@@ -91,7 +106,7 @@ test('with no number, WhatsApp opens without a recipient', async ({ openShop, op
   const shop = await openShop(NIGERIA);
   await addDebtor(shop, 'Oluwaseun Adebayo-Okonkwo General Merchandise', '123456789012.34', 400);
   const phone = await openPhone(shop.owner, { route: '/collect', width: 320, dark: true });
-  await expect(phone.text('No phone number, so you will choose who gets it.')).toBeVisible();
+  await expect(phone.text('No number. You choose who gets it.')).toBeVisible();
   await phone.checkScreen('collect-small-dark');
   await phone.tap('WhatsApp');
   await expect.poll(() => getMessages(phone)).toMatchObject([{ kind: 'whatsapp', to: null }]);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isListed } from '@/core/ledger';
 import type { Customer } from '@/core/records';
 import { Sheet, useConfirm, useToast } from '@/src/components/feedback';
 import { AppText, Button, ButtonRow, Card, Notice } from '@/src/components/ui';
@@ -33,6 +34,14 @@ export function StatementLinkSheet({ customer, onClose }: StatementLinkSheetProp
       customer.phone,
       channel,
       translatorFor(business.language)('collect.link.message', values),
+    );
+  }
+
+  if (!isListed(customer)) {
+    return (
+      <Sheet title={t('collect.link.title')} subtitle={customer.name} onClose={onClose}>
+        <Notice tone="caution" message={t('collect.link.deleted')} />
+      </Sheet>
     );
   }
 
