@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
-import { IDENTITY_PROVIDERS, type IdentityProvider } from '@/core/account';
+import type { IdentityProvider } from '@/core/account';
 import { problemOf } from '@/core/errors';
 import { useToast } from '@/src/components/feedback';
 import { Column } from '@/src/components/layout';
@@ -13,6 +14,9 @@ import { useServices } from '@/src/services';
 import { ProviderButton } from './provider-button';
 import { requestProviderLogin, signInWithProvider } from './sign-in-calls';
 import { VerifyEmailSheet, type UnverifiedLogin } from './verify-email-sheet';
+
+/** The platform's own provider comes first, so that it is visible on a short screen. */
+const PROVIDER_ORDER: IdentityProvider[] = Platform.OS === 'ios' ? ['apple', 'google'] : ['google', 'apple'];
 
 /** The Apple and Google buttons, for the providers that the server has configured. */
 export function ProviderSignIn(): ReactElement | null {
@@ -28,7 +32,7 @@ export function ProviderSignIn(): ReactElement | null {
     queryKey: ['identity-providers'],
     queryFn: () => api.callSignedOut<{ providers?: string[] }>({ url: '/auth/providers' }),
   });
-  const providers = IDENTITY_PROVIDERS.filter((provider) => data?.providers?.includes(provider));
+  const providers = PROVIDER_ORDER.filter((provider) => data?.providers?.includes(provider));
 
   async function signIn(provider: IdentityProvider): Promise<void> {
     const login = await requestProviderLogin(api, services, provider);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BoundInput, useFormValue, useRuledForm } from '@/src/components/forms';
 import { Column, Page, Row } from '@/src/components/layout';
@@ -9,6 +10,7 @@ import { LanguageButton } from '@/src/features/settings/language-button';
 import { useProblemText } from '@/src/i18n';
 import { useApi, useSessionEnd } from '@/src/providers';
 import { useServices } from '@/src/services';
+import { space } from '@/src/theme';
 
 import { accountRule } from './account-rules';
 import { Brand } from './brand';
@@ -31,7 +33,6 @@ export function SignInScreen(): ReactElement {
   return (
     <Page
       onBack={null}
-      actions={<LanguageButton />}
       error={form.failure}
       footer={
         <ButtonRow>
@@ -45,7 +46,10 @@ export function SignInScreen(): ReactElement {
       }
     >
       <Column>
-        <Brand />
+        <Row wrap gap={0} justify="space-between" style={styles.header}>
+          <Brand />
+          <LanguageButton />
+        </Row>
         <AppText tone="soft">{t('accounts.tagline')}</AppText>
       </Column>
       {ended && <Notice tone="caution" title={problemText(ended)} message={t('accounts.workKept')} />}
@@ -79,3 +83,5 @@ export function SignInScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginTop: space[3] } });

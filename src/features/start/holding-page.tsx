@@ -1,17 +1,19 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/src/components/feedback';
-import { Page } from '@/src/components/layout';
+import { Column, Page } from '@/src/components/layout';
 import { AppText, Button } from '@/src/components/ui';
 import { useAccount, useApi } from '@/src/providers';
 
 interface HoldingPageProps extends ComponentProps<typeof BlankState> {
   onRetry?: () => unknown;
+  /** Rendered under the signed-in address. */
+  accountAction?: ReactNode;
 }
 
-/** Stands in place of the shop when that cannot be shown, and always leaves a way out. */
-export function HoldingPage({ onRetry, ...state }: HoldingPageProps): ReactElement {
+/** Replaces the shop's screens when they cannot be shown, and always offers sign-out. */
+export function HoldingPage({ onRetry, accountAction, ...state }: HoldingPageProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const email = useAccount()?.email;
@@ -26,9 +28,12 @@ export function HoldingPage({ onRetry, ...state }: HoldingPageProps): ReactEleme
       }
     >
       <BlankState {...state} />
-      <AppText variant="small" tone="soft" align="center">
-        {t('start.signedInAs', { email })}
-      </AppText>
+      <Column gap={0} align="center">
+        <AppText variant="small" tone="soft" align="center">
+          {t('start.signedInAs', { email })}
+        </AppText>
+        {accountAction}
+      </Column>
     </Page>
   );
 }

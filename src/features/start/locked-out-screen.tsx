@@ -29,11 +29,11 @@ export function LockedOutScreen({ reason }: { reason: ErrorCode }): ReactElement
       title={t('start.lockedOut.title')}
       message={problemText(problem(reason))}
       onRetry={tryAgain}
+      accountAction={<DeleteAccountButton />}
     >
       {count > 0 ? (
         <Notice tone="caution" icon="clock-outline" message={t('start.lockedOut.kept', { count })} />
       ) : null}
-      <DeleteAccountButton />
     </HoldingPage>
   );
 }

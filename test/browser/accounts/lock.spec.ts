@@ -82,9 +82,10 @@ test("removing the phone's PIN turns the lock off", async ({ openShop, openPhone
 });
 
 test('a phone with no PIN is told to set one first', async ({ openShop, openPhone }) => {
-  const phone = await openPhone((await openShop()).owner, { route: '/account' });
+  const phone = await openPhone((await openShop()).owner, { route: '/account', width: 900 });
   await removeDevicePin(phone);
   await phone.tap(getLockSwitch(phone));
   await expect(phone.text(/First set a PIN/)).toBeVisible();
+  await phone.checkScreen('account-no-pin');
   await expect(getLockSwitch(phone)).not.toBeChecked();
 });

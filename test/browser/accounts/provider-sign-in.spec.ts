@@ -33,7 +33,7 @@ test('Google sign-in takes a new user to Setup, even when a reply is lost', asyn
 
 test('Apple sign-in opens the shop of the account with that address', async ({ openShop, openPhone }) => {
   const { owner } = await openShop();
-  const phone = await openPhone(null, { dark: true });
+  const phone = await openPhone(null, { dark: true, width: 360, height: 640 });
   await expect(phone.button('Continue with Apple')).toBeVisible();
   await phone.checkScreen('sign-in-dark');
   await signInWithProvider(phone, 'Apple', owner.email);
