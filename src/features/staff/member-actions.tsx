@@ -3,26 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useToast } from '@/src/components/feedback';
-import { MenuRow, RowGroup } from '@/src/components/ui';
+import { Button, ButtonRow } from '@/src/components/ui';
 import { usePremiumGuard } from '@/src/features/premium';
 import { useSave } from '@/src/providers';
 
 import { buildAccessIntent, getMemberName, type StaffMember } from './members';
 
-interface MemberActionsProps {
-  member: StaffMember;
-  onRemoved: () => void;
-}
-
-/** Disabling and removing work without Premium. Enabling needs it. */
-export function MemberActions({ member, onRemoved }: MemberActionsProps): ReactElement {
+/** Disabling works without Premium. Enabling needs it. */
+export function MemberActions({ member }: { member: StaffMember }): ReactElement | null {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
   const { save } = useSave();
   const { guard, prompt } = usePremiumGuard('staff');
   const name = getMemberName(member);
-  const removalKey = member.uid ? 'remove' : 'cancelInvitation';
 
   async function disableMember(): Promise<void> {
     const isConfirmed = await confirm({
@@ -31,9 +25,7 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps): ReactE
       confirmLabel: t('staff.disable.action'),
       danger: true,
     });
-    if (!isConfirmed) return;
-    const { ok } = await save(buildAccessIntent(member, { disabled: true }));
-    if (ok) toast.show(t('staff.disable.done', { name }));
+    if (isConfirmed) await save(buildAccessIntent(member, { disabled: true }));
   }
 
   async function enableMember(): Promise<void> {
@@ -41,45 +33,37 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps): ReactE
     if (ok) toast.show(t('staff.enable.done', { name }));
   }
 
-  async function removeMember(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t(`staff.${removalKey}.title`, { name }),
-      message: t(`staff.${removalKey}.effect`),
-      confirmLabel: t(`staff.${removalKey}.action`),
-      danger: true,
-    });
-    if (!isConfirmed) return;
-    const { ok } = await save(buildAccessIntent(member, { deleted: true }));
-    if (ok) onRemoved();
-  }
-
+  if (member.status === 'invited') return null;
   return (
     <>
-      <RowGroup>
+      <ButtonRow>
         {member.uid !== null && (
-          <MenuRow
+          <Button
+            variant="secondary"
+            compact
             icon="history"
-            title={t('more.activity')}
+            label={t('more.activity')}
             onPress={() => router.push(`/activity?uid=${member.uid}`)}
           />
         )}
-        {member.status === 'active' && (
-          <MenuRow icon="account-lock-outline" title={t('staff.disable.action')} onPress={disableMember} />
-        )}
-        {member.status === 'disabled' && (
-          <MenuRow
+        {member.status === 'active' ? (
+          <Button
+            variant="secondary"
+            compact
+            icon="account-lock-outline"
+            label={t('staff.disable.action')}
+            onPress={disableMember}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            compact
             icon="account-check-outline"
-            title={t('staff.enable.action')}
+            label={t('staff.enable.action')}
             onPress={guard(enableMember)}
           />
         )}
-        <MenuRow
-          icon="account-remove-outline"
-          tone="bad"
-          title={t(`staff.${removalKey}.action`)}
-          onPress={removeMember}
-        />
-      </RowGroup>
+      </ButtonRow>
       {prompt}
     </>
   );

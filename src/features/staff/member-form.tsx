@@ -22,6 +22,7 @@ import { useBooks, useNewId } from '@/src/providers';
 import { MemberActions } from './member-actions';
 import { MemberNotice } from './member-notice';
 import { getMemberName, type StaffMember, type StaffRole } from './members';
+import { RemoveMemberButton } from './remove-member-button';
 
 const ROLES: readonly StaffRole[] = ['cashier', 'manager'];
 
@@ -75,6 +76,7 @@ export function MemberForm({ member }: { member?: StaffMember }): ReactElement {
     >
       {member && <SyncNotice recordId={member.id} />}
       {member && <MemberNotice member={member} />}
+      {member && <MemberActions member={member} />}
       <BoundInput
         form={form}
         name="email"
@@ -123,7 +125,7 @@ export function MemberForm({ member }: { member?: StaffMember }): ReactElement {
           />
         )}
       </Bound>
-      {member && <MemberActions member={member} onRemoved={() => leave()} />}
+      {member && <RemoveMemberButton member={member} onRemoved={() => leave()} />}
       {prompt}
     </Page>
   );
