@@ -38,7 +38,6 @@ export function PairingSheet({ onPaired, onClose, onShare }: PairingSheetProps):
             variant="secondary"
             icon="refresh"
             label={t('printer.pairing.searchAgain')}
-            busy={isScanning && devices.length > 0}
             disabled={!isIdle}
             onPress={restartScan}
           />
@@ -57,7 +56,6 @@ export function PairingSheet({ onPaired, onClose, onShare }: PairingSheetProps):
         <PaperWidthField />
         {failure && <FailureNotice failure={failure} />}
         {devices.length === 0 && isScanComplete && <FailureNotice failure={UNREACHABLE} />}
-        {devices.length === 0 && isScanning && <LoadingState label={t('printer.pairing.searching')} />}
         {devices.length > 0 && (
           <RowGroup>
             {devices.map((device) => (
@@ -79,6 +77,7 @@ export function PairingSheet({ onPaired, onClose, onShare }: PairingSheetProps):
             ))}
           </RowGroup>
         )}
+        {isScanning && <LoadingState label={t('printer.pairing.searching')} />}
         {isScanComplete && (
           <Notice
             tone="soft"

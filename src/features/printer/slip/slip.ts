@@ -22,7 +22,8 @@ export interface Slip {
 }
 
 const RULE: SlipLine = { kind: 'rule' };
-const FIGURE_STYLES = { strong: 'bold', final: 'large' } as const;
+/** In the `large` style, a longer amount would wrap between its digits on 58 mm paper. */
+const MAX_LARGE_VALUE_LENGTH = 17;
 /** C0, DEL and C1, which a printer would execute as commands. */
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f]+/g;
 
@@ -45,7 +46,9 @@ function createCenteredLine(text: string, style?: LineStyle): TextLine {
 }
 
 function createFigureLine({ label, value, emphasis }: PaperFigure): TextLine {
-  return createLine(label, value, emphasis && FIGURE_STYLES[emphasis]);
+  if (!emphasis) return createLine(label, value);
+  const isLarge = emphasis === 'final' && value.length <= MAX_LARGE_VALUE_LENGTH;
+  return createLine(label, value, isLarge ? 'large' : 'bold');
 }
 
 /** The amount shares a line with the unit price, so a non-ASCII currency symbol costs one raster line per row. */

@@ -105,6 +105,15 @@ test('an amount that does not fit beside its label is right-aligned on the next 
   );
 });
 
+test('a twelve-digit total is rasterized at the regular size, so that it stays on one line', async () => {
+  const paper = await createInvoice({ currency: 'NGN', lines: [line('1', '123456789012.34')] });
+
+  expect((await printPaper(paper)).captures.flat().at(-1)).toMatchObject({
+    text: 'Amount due',
+    style: 'bold',
+  });
+});
+
 test('a sale that has not synced prints its temporary number', async () => {
   const job = await printPaper(await createInvoice({ document: { number: 'K7QF-0001' } }));
 
