@@ -32,7 +32,7 @@ const LONGEST_BURST_MS = 60_000;
 
 export class Saving {
   private lastTime = 0;
-  private recent: { intents: string; result: Promise<Changes> }[] = [];
+  private recent: { key: string; refusedIds: string[]; result: Promise<Changes> }[] = [];
 
   constructor(
     private readonly stored: StoredBooks,
@@ -46,18 +46,22 @@ export class Saving {
   }
 
   save(intents: readonly Intent[], options: SaveOptions): Promise<Changes> {
-    // A double tap repeats the same facts under the same ids, and gets the first tap's answer.
-    const text = intents.some(({ type }) => createsFact(type)) ? JSON.stringify(intents) : null;
-    const repeated = this.recent.find((each) => each.intents === text);
-    if (repeated) return repeated.result;
+    // A double tap repeats the same facts under the same ids, and gets the first call's result. If the server
+    // has refused those facts since that call, the same intents are a correction and are stored again.
+    const key = intents.some(({ type }) => createsFact(type)) ? JSON.stringify(intents) : null;
+    const refusedIds = intents
+      .flatMap(({ data }) => this.stored.outbox.writesOf(data.id))
+      .flatMap(({ write, refusal }) => (refusal ? write.id : []));
+    const previous = this.recent.find((recent) => recent.key === key);
+    if (previous && refusedIds.every((id) => previous.refusedIds.includes(id))) return previous.result;
 
     const result = this.stored
       .inTurn(() => this.store(intents, options))
       .catch((error: unknown) => {
-        this.recent = this.recent.filter((each) => each.intents !== text);
+        this.recent = this.recent.filter((recent) => recent.key !== key);
         throw error instanceof Refusal ? error : new Refusal(problem('not_saved'), { cause: error });
       });
-    if (text) this.recent = [{ intents: text, result }, ...this.recent.slice(0, REMEMBERED_SAVES)];
+    if (key) this.recent = [{ key, refusedIds, result }, ...this.recent.slice(0, REMEMBERED_SAVES)];
     return result;
   }
 
