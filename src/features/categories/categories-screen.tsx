@@ -6,6 +6,7 @@ import { BlankState, useConfirm } from '@/src/components/feedback';
 import { ItemList, Page } from '@/src/components/layout';
 import { Button, Icon, IconDisc } from '@/src/components/ui';
 import { PremiumGate, RoleGate, usePremiumGuard } from '@/src/features/premium';
+import { useProductCountFormat } from '@/src/features/products/use-product-count-format';
 import { MarkedRow, useCorrection } from '@/src/features/sync';
 import { useBooksState, useSave } from '@/src/providers';
 
@@ -33,6 +34,7 @@ function countProductsByCategory(products: readonly Product[]): Map<string, numb
 
 function CategoryList(): ReactElement {
   const { t } = useTranslation();
+  const formatProductCount = useProductCountFormat();
   const confirm = useConfirm();
   const { save } = useSave();
   const { active, guard, prompt } = usePremiumGuard('categories');
@@ -73,7 +75,7 @@ function CategoryList(): ReactElement {
           <MarkedRow
             recordId={category.id}
             title={category.name}
-            subtitle={t('products.count', { count: productCounts.get(category.id) ?? 0 })}
+            subtitle={formatProductCount(productCounts.get(category.id) ?? 0)}
             leading={<IconDisc name="shape-outline" />}
             trailing={<Icon name={active ? 'pencil-outline' : 'lock-outline'} size={20} tone="soft" />}
             testID="category-row"

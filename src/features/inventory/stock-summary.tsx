@@ -5,6 +5,7 @@ import { isLowStock } from '@/core/catalog';
 import { signOf } from '@/core/decimal';
 import type { Product } from '@/core/records';
 import { FigureCard, Notice } from '@/src/components/ui';
+import { joinDetails } from '@/src/features/paper/paper';
 import { DeletedProductNotice } from '@/src/features/products/deleted-product-notice';
 import { useFormat } from '@/src/i18n';
 
@@ -18,23 +19,18 @@ export function StockSummary({ product }: StockSummaryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { cost, reorderLevel, stockQty } = product;
-  const valueFigure = cost
-    ? {
-        label: t('inventory.value'),
-        caption: t('inventory.costEach', { cost: format.money(cost) }),
-        amount: format.money(getStockValue([product]).total),
-      }
-    : undefined;
+  const valueFigure = { label: t('inventory.value'), amount: format.money(getStockValue([product]).total) };
 
   return (
     <>
       <FigureCard
         label={t('products.stock.label')}
         amount={format.quantity(stockQty)}
-        caption={
-          reorderLevel ? t('inventory.reorderAt', { quantity: format.quantity(reorderLevel) }) : undefined
-        }
-        foot={valueFigure}
+        caption={joinDetails([
+          reorderLevel && t('inventory.reorderAt', { quantity: format.quantity(reorderLevel) }),
+          cost && t('inventory.history.unitCost', { cost: format.money(cost) }),
+        ])}
+        foot={cost ? valueFigure : undefined}
         testID="stock-level"
       />
       <StockNotice product={product} />

@@ -18,6 +18,7 @@ import { ProductDetailsSheet } from './product-details-sheet';
 import { useProductRow } from './product-row';
 import { getProductSearchText, parseProductQuery, type ProductPrefill } from './product-search';
 import { ProductSearchBox } from './product-search-box';
+import { useProductCountFormat } from './use-product-count-format';
 import { useProducts } from './use-products';
 
 export function ProductsScreen(): ReactElement {
@@ -55,6 +56,7 @@ interface ProductListProps {
 
 function ProductList({ products, canEdit }: ProductListProps): ReactElement {
   const { t } = useTranslation();
+  const formatProductCount = useProductCountFormat();
   const buildRow = useProductRow();
   const categories = useBooksState((state) => state.categories);
   const [searchText, setSearchText] = useState('');
@@ -100,7 +102,7 @@ function ProductList({ products, canEdit }: ProductListProps): ReactElement {
     <Page
       tab
       title={t('start.tabs.products')}
-      subtitle={t('products.count', { count: matches.length })}
+      subtitle={formatProductCount(matches.length)}
       scroll={false}
       pinned={
         <>

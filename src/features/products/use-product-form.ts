@@ -46,9 +46,9 @@ export function useProductForm(
   const [original] = useState(product);
   const productId = product?.id ?? correction?.id ?? newProductId;
 
-  // A refused new product also has its opening count refused. The form replaces that write, so it counts once.
+  // If the server refused this product's opening count, the form replaces that write so that it applies once.
   const [refusedCount] = useState(() =>
-    product ? undefined : findRefusedCount(books.store.getState().refused, productId),
+    product?.trackedSince ? undefined : findRefusedCount(books.store.getState().refused, productId),
   );
   const initialValues = { ...(original ?? defaults), ...correction };
   const form = useRuledForm(PRODUCT_RULES, {
@@ -71,7 +71,8 @@ export function useProductForm(
         : null;
 
     await books.save(countIntent ? [productIntent, countIntent] : [productIntent]);
-    if (refusedCount && !countIntent) await books.discard(refusedCount.id);
+    // Sync would otherwise retry the refused count as soon as the new product exists.
+    if (!product && refusedCount && !countIntent) await books.discard(refusedCount.id);
   }
 
   return { productId, original, form, saveProduct };

@@ -122,11 +122,12 @@ export function DeliveryForm({
           )
         }
         footer={
-          <Button
-            label={t('inventory.receive.save', { amount: format.money(getDeliveryTotal(delivery)) })}
-            disabled={!hasLines}
-            onPress={saveDelivery}
-          />
+          hasLines && (
+            <Button
+              label={t('inventory.receive.save', { amount: format.money(getDeliveryTotal(delivery)) })}
+              onPress={saveDelivery}
+            />
+          )
         }
       >
         <ItemList

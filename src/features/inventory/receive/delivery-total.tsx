@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ValueRow } from '@/src/components/ui';
+import { useProductCountFormat } from '@/src/features/products/use-product-count-format';
 import { useFormat } from '@/src/i18n';
 
 import { getDeliveryTotal, type Delivery } from './delivery';
 
 export function DeliveryTotal({ delivery }: { delivery: Delivery }): ReactElement {
-  const { t } = useTranslation();
+  const formatProductCount = useProductCountFormat();
   const format = useFormat();
   return (
     <ValueRow
       strong
-      label={t('products.count', { count: delivery.lines.length })}
+      label={formatProductCount(delivery.lines.length)}
       amount={format.money(getDeliveryTotal(delivery))}
     />
   );
