@@ -5,6 +5,7 @@ import { COLLECTIONS, factsIn } from '@/core/collections';
 import { entryOf } from '@/core/entries';
 import { visibleChanges } from '@/core/rights';
 
+import { readPhoneRecords, readStockMovements } from '../support/phone-records';
 import { checkByRecount } from '../support/recount';
 import type { SimulatedPhone } from './phone';
 
@@ -27,10 +28,11 @@ async function askServer(phone: SimulatedPhone) {
 async function checkAgreement(phone: SimulatedPhone, truth) {
   const { history, store } = phone.books;
   const expected = visibleChanges(truth, store.getState().me);
-  const held = await phone.contents();
-  const listings = await Promise.all(truth.products.map(({ id }) => history.listMovements(id, Infinity)));
-  held.stockMovements = listings.flatMap(({ items }) => items);
-  for (const name of COLLECTIONS) assert.deepEqual(byId(held[name]), byId(expected[name]));
+  const actual = {
+    ...(await readPhoneRecords(phone.books)),
+    stockMovements: await readStockMovements(phone.books),
+  };
+  for (const name of COLLECTIONS) assert.deepEqual(byId(actual[name]), byId(expected[name]));
 
   const entries = factsIn(truth).map(entryOf);
   const ids = truth.customers.map(({ id }) => id);

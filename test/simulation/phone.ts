@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 
-import { FACT_COLLECTIONS, STANDING_COLLECTIONS } from '@/core/collections';
-import { ALL_DAYS } from '@/core/dates';
 import { startPhone } from '@/dev/headless-phone';
 import { memorySecrets } from '@/dev/stand-ins/memory-storage';
 import type { Books } from '@/src/data/books';
@@ -84,16 +82,5 @@ export class SimulatedPhone {
     if (await this.save([{ type: 'sale.create', data }], taps))
       Object.assign(this.witness, { sales: this.witness.sales + 1, inDoubt: 0 });
     else if (!this.life.isOver) this.witness.inDoubt = 0;
-  }
-
-  /** Everything that its screens can show. */
-  async contents() {
-    const state = this.books.store.getState();
-    const records = Object.fromEntries(STANDING_COLLECTIONS.map((name) => [name, state[name].all()]));
-    for (const name of [...FACT_COLLECTIONS, 'activity'] as const) {
-      const found = (records[name] = []);
-      await this.books.history.scan(name, ALL_DAYS, (some) => void found.push(...some));
-    }
-    return records;
   }
 }

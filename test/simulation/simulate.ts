@@ -2,6 +2,7 @@ import { factsIn } from '@/core/collections';
 import { DAY_MS } from '@/core/dates';
 
 import { dice } from '../support/dice';
+import { readPhoneRecords } from '../support/phone-records';
 import { SHOP } from '../support/test-shop';
 import { randomCommand } from '../support/trade';
 import { audit } from './audit';
@@ -51,20 +52,22 @@ async function openShop(world, seed: number) {
 async function trade({ roll }, phone: SimulatedPhone) {
   const taps = roll.chance(0.1) ? 2 : 1;
   if (roll.chance(0.2)) return phone.sellToWitness(taps);
-  const held = await phone.contents().catch((error) => (phone.life.isOver ? null : Promise.reject(error)));
-  if (!held) return;
+  const records = await readPhoneRecords(phone.books).catch((error) =>
+    phone.life.isOver ? null : Promise.reject(error),
+  );
+  if (!records) return;
 
-  const staff = held.members.filter(({ role }) => role !== 'owner');
+  const staff = records.members.filter(({ role }) => role !== 'owner');
   if (staff.length > 0 && roll.chance(0.03)) {
     return phone.save([
       { type: 'member.save', data: { ...roll.pick(staff), role: roll.pick(['manager', 'cashier']) } },
     ]);
   }
-  const customers = held.customers.filter(({ name }) => name !== 'Witness');
-  const facts = factsIn(held).filter(
+  const customers = records.customers.filter(({ name }) => name !== 'Witness');
+  const facts = factsIn(records).filter(
     ({ customerId }) => !customerId || customers.some(({ id }) => id === customerId),
   );
-  const command = () => randomCommand(roll, { ...held, customers, facts }, phone.books.today());
+  const command = () => randomCommand(roll, { ...records, customers, facts }, phone.books.today());
   return phone.save(roll.chance(0.15) ? [command(), command()] : [command()], taps);
 }
 
