@@ -1,4 +1,5 @@
 import { Refusal, problem } from '@/core/errors';
+import type { Write } from '@/core/writes';
 import { ServerRefusal, type Call } from '@/src/api/http';
 import type { FileStorage } from '@/src/services/storage';
 
@@ -26,6 +27,12 @@ export function pictureFilePrefix({ uid, businessId }: BooksOwner): string {
   return `${uid}.${businessId}.`;
 }
 
+export function getPictureUrls(writes: readonly Write[]): string[] {
+  return writes.flatMap(
+    ({ data }) => ('logoUrl' in data && data.logoUrl) || ('photoUrl' in data && data.photoUrl) || [],
+  );
+}
+
 /** Logos and product photos: usable at once and offline, uploaded by the sync, and fetched on other phones. */
 export class Pictures {
   private readonly inTurn = takingTurns();
@@ -41,7 +48,7 @@ export class Pictures {
   async add(bytes: Uint8Array): Promise<string> {
     const url = `/pictures/${this.settings.newId()}`;
     try {
-      await this.settings.files.write(this.fileOf(url), bytes);
+      await this.settings.files.write(this.getFileName(url), bytes);
       await this.sendAgain([url]);
     } catch (cause) {
       throw new Refusal(problem('not_saved'), { cause });
@@ -57,7 +64,7 @@ export class Pictures {
   }
 
   async bytesOf(url: string): Promise<Uint8Array | null> {
-    return (await this.uriOf(url)) ? this.settings.files.read(this.fileOf(url)) : null;
+    return (await this.uriOf(url)) ? this.settings.files.read(this.getFileName(url)) : null;
   }
 
   async sendAgain(urls: readonly string[]): Promise<void> {
@@ -66,9 +73,19 @@ export class Pictures {
     ]);
   }
 
+  /** Copies the pictures `urls` from the books of `source`, and queues them for upload. */
+  async copyFrom(source: BooksOwner, urls: readonly string[]): Promise<void> {
+    const { files } = this.settings;
+    for (const url of urls) {
+      const bytes = await files.read(this.getFileName(url, source));
+      if (bytes) await files.write(this.getFileName(url), bytes);
+    }
+    await this.sendAgain(urls);
+  }
+
   async upload(): Promise<void> {
     for (const url of await this.changeUnsent((unsent) => unsent)) {
-      const bytes = await this.settings.files.read(this.fileOf(url));
+      const bytes = await this.settings.files.read(this.getFileName(url));
       if (bytes) await this.send(url, bytes);
       await this.changeUnsent((unsent) => unsent.filter((each) => each !== url));
     }
@@ -90,16 +107,16 @@ export class Pictures {
   private async fetch(url: string): Promise<string | null> {
     if (!PICTURE_URL.test(url)) return null;
     const { files, call } = this.settings;
-    const uri = await files.uriOf(this.fileOf(url));
+    const uri = await files.uriOf(this.getFileName(url));
     if (uri) return uri;
     const bytes = await call<ArrayBuffer>({ url, responseType: 'arraybuffer' }).catch(() => null);
-    if (bytes) await files.write(this.fileOf(url), new Uint8Array(bytes));
-    return files.uriOf(this.fileOf(url));
+    if (bytes) await files.write(this.getFileName(url), new Uint8Array(bytes));
+    return files.uriOf(this.getFileName(url));
   }
 
   /** iOS finds no image file without an extension, and reads a PNG under this one all the same. */
-  private fileOf(url: string): string {
-    return `${pictureFilePrefix(this.settings)}${PICTURE_URL.exec(url)?.[1]}.jpg`;
+  private getFileName(url: string, owner: BooksOwner = this.settings): string {
+    return `${pictureFilePrefix(owner)}${PICTURE_URL.exec(url)?.[1]}.jpg`;
   }
 
   private changeUnsent(change: (unsent: readonly string[]) => readonly string[]): Promise<readonly string[]> {

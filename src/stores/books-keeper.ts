@@ -4,6 +4,7 @@ import { problemOf, refuse, type ErrorCode, type Problem } from '@/core/errors';
 import type { Account, Api } from '@/src/api/api';
 import { openBooks, type BooksSettings } from '@/src/data/books';
 import { eraseBooks, foundShop, type ShopDetails } from '@/src/data/lifecycle';
+import { recoverShop, type RecoverableShop } from '@/src/data/shop-recovery';
 import type { BooksOwner } from '@/src/data/storage/stored-books';
 import { takingTurns } from '@/src/data/storage/turns';
 import { scheduleSync, type SyncSchedule } from '@/src/data/sync/schedule';
@@ -79,6 +80,13 @@ export class BooksKeeper {
       this.refreshAccount();
       throw error;
     }
+    await this.api.reloadAccount();
+  }
+
+  /** Needs the server, and throws a `Refusal`. */
+  async recoverShop(shop: RecoverableShop): Promise<void> {
+    const settings = this.settingsFor(this.account ?? refuse('signed_out'), shop.businessId);
+    await inTurn(() => recoverShop(settings, shop));
     await this.api.reloadAccount();
   }
 

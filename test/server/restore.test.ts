@@ -1,20 +1,12 @@
-import { execFileSync } from 'node:child_process';
-
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { dumpDatabase } from '@/test/support/database-dump';
 import { shopSettings, startTestServer, write, type TestServer } from '@/test/support/server';
 import { customer, invoice, refusal, sale, times } from '@/test/support/server-writes';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
-
-/** Takes a dump, and answers with a function that restores it as an operator would. */
-function dump(): () => Promise<void> {
-  const input = execFileSync('pg_dump', ['--format=custom', server.databaseUrl]);
-  const options = ['--clean', '--if-exists', '--single-transaction', '--dbname', server.databaseUrl];
-  return () => server.restart(async () => execFileSync('pg_restore', options, { input }));
-}
 
 test('a cursor from after the dump is reset, however far the restored books have moved on', async () => {
   const phone = await server.openShop();
@@ -23,7 +15,7 @@ test('a cursor from after the dump is reset, however far the restored books have
   const [dumped, lost, unsent] = [invoice(ada, '1'), invoice(ada, '20'), invoice(ada, '300')];
   await phone.save(ada, dumped);
   const early = (await phone.pullAll()).cursor;
-  const restore = dump();
+  const restore = dumpDatabase(server);
   await phone.save(lost);
   const { cursor } = await phone.pullAll();
   await restore();
@@ -47,7 +39,7 @@ test('a cursor from after the dump is reset, however far the restored books have
 
 test('an owner whose whole business came after the dump can found it again', async () => {
   const phone = await server.signUp();
-  const restore = dump();
+  const restore = dumpDatabase(server);
   const founding = write('business.save', shopSettings());
   const kept = [founding, sale()];
   await phone.save(...kept);

@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { runSql } from '@/dev/database';
 import { startPhone } from '@/dev/headless-phone';
 
+import { dumpDatabase } from '../support/database-dump';
 import { checkByRecount } from '../support/recount';
 import { startTestServer } from '../support/server';
 import { SHOP, line, saleData } from '../support/test-shop';
@@ -10,19 +10,6 @@ import { SHOP, line, saleData } from '../support/test-shop';
 let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
-
-/** Copies the database, and answers with a function that puts the copy back. */
-async function backUp() {
-  const name = new URL(server.databaseUrl).pathname.slice(1);
-  const admin = (sql) => runSql(server.databaseUrl.replace(name, 'postgres'), sql);
-  await server.restart(() => admin(`CREATE DATABASE ${name}_copy TEMPLATE ${name}`));
-  onTestFinished(async () => void (await admin(`DROP DATABASE ${name}_copy`)));
-  return () =>
-    server.restart(async () => {
-      await admin(`DROP DATABASE ${name} WITH (FORCE)`);
-      await admin(`CREATE DATABASE ${name} TEMPLATE ${name}_copy`);
-    });
-}
 
 test('phones give a restored server back what it lost, whichever of them comes first', async () => {
   const owner = await server.openShop(SHOP);
@@ -39,7 +26,7 @@ test('phones give a restored server back what it lost, whichever of them comes f
   };
 
   const first = await signIn();
-  const restore = await backUp();
+  const restore = dumpDatabase(server);
   const customerId = await save(first, 'customer.save', { name: 'Ada' });
   for (let count = 0; count < 40; count += 1)
     await save(first, 'sale.create', saleData([line('1', '10')], { customerId }));

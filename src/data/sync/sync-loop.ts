@@ -7,7 +7,7 @@ import { Refusal, problem, refuse, type ErrorCode, type Problem } from '@/core/e
 import { LIMITS } from '@/core/limits';
 import { CLOCK_TOLERANCE_MS, type PullPage, type WriteResult } from '@/core/protocol';
 
-import type { Pictures } from '../pictures';
+import { getPictureUrls, type Pictures } from '../pictures';
 import type { Queued } from '../storage/outbox';
 import type { StoredBooks } from '../storage/stored-books';
 import type { View } from '../view';
@@ -114,10 +114,7 @@ export class SyncLoop {
     const { stored, calls, pictures } = this.parts;
     const { outbox } = stored;
     const kept = await stored.keptWrites();
-    const urls = kept.map(
-      ({ data }) => ('logoUrl' in data && data.logoUrl) || ('photoUrl' in data && data.photoUrl),
-    );
-    await pictures.sendAgain(urls.flatMap((url) => url || []));
+    await pictures.sendAgain(getPictureUrls(kept));
 
     this.resent = [];
     while (kept.length > 0) {

@@ -7,6 +7,7 @@ import { Column, Page, Row } from '@/src/components/layout';
 import { AppText, Button, Fold, SectionHeading } from '@/src/components/ui';
 import { DeleteAccountButton } from '@/src/features/accounts/deletion/delete-account-button';
 import { Invitations } from '@/src/features/accounts/invitations';
+import { ShopRecoveryCard } from '@/src/features/backup/shop-recovery-card';
 import { PictureField } from '@/src/features/pictures';
 import { useAccount, useApi, useBooksKeeper, useLanguage } from '@/src/providers';
 import { useServices } from '@/src/services';
@@ -62,6 +63,7 @@ export function SetupScreen(): ReactElement {
       error={form.failure}
       footer={<Button label={t('settings.setup.open')} onPress={save} />}
     >
+      {account && <ShopRecoveryCard email={account.email} />}
       {isInvited && (
         <>
           <Invitations />

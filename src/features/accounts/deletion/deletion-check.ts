@@ -7,6 +7,10 @@ import type { BooksKeeper } from '@/src/stores/books-keeper';
 /** Indexes the books on this phone, since listing every storage key is slow for a large shop. */
 const OWNERS_KEY = 'books-owners';
 
+export async function readBooksOwners(storage: KeyValueStorage): Promise<BooksOwner[]> {
+  return JSON.parse((await storage.getItem(OWNERS_KEY)) ?? '[]');
+}
+
 function isSameOwner(first: BooksOwner, second: BooksOwner | null): boolean {
   return first.uid === second?.uid && first.businessId === second.businessId;
 }
@@ -24,7 +28,7 @@ export async function eraseDeletedBooks(
   keeper: BooksKeeper,
   storage: KeyValueStorage,
 ): Promise<DeletionStatus | null> {
-  let owners: BooksOwner[] = JSON.parse((await storage.getItem(OWNERS_KEY)) ?? '[]');
+  let owners = await readBooksOwners(storage);
   const currentOwner = getCurrentOwner(keeper);
   const otherOwners = owners.filter((owner) => !isSameOwner(owner, currentOwner));
   if (currentOwner && otherOwners.length === owners.length) {
