@@ -169,9 +169,9 @@ test('a shop with only credit has nobody to collect from', async ({ openShop, op
 test('a search narrows a long list and the next debtor', async ({ openShop, openPhone }) => {
   const shop = await openShop(NIGERIA);
   for (let index = 10; index < 22; index += 1) {
-    await addDebtor(shop, `Customer ${index}`, `${index}50`, (index - 10) * 10, `0803 555 01${index}`);
+    await addDebtor(shop, `Customer ${index}`, `${index}0500`, (index - 10) * 10, `0803 555 01${index}`);
   }
-  const phone = await openPhone(shop.owner, { route: '/collect' });
+  const phone = await openPhone(shop.owner, { route: '/collect', width: 360, height: 640 });
   await expect(getNextDebtor(phone)).toContainText('Customer 21');
   await phone.checkScreen('collect');
   await phone.field(/^Search/).fill('0112');

@@ -17,7 +17,7 @@ interface AmountTextProps {
 }
 
 /** Characters times font size. Anything shorter fits wherever it is put, and is not worth measuring. */
-const ALWAYS_FITS = 150;
+const ALWAYS_FITS = 120;
 
 /** One line of tabular figures that shrinks to its room and is never cut short. */
 export function AmountText({

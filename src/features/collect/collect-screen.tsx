@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { sumBands, type AgeBand } from '@/core/ageing';
 import { money } from '@/core/decimal';
@@ -22,6 +23,8 @@ import { NextDebtorBar } from './next-debtor-bar';
 
 const NO_DEBTORS: readonly Debtor[] = [];
 const MIN_DEBTORS_FOR_SEARCH = 10;
+/** On a shorter window the total's card would push the list off screen. The "All" band repeats the total. */
+const MIN_HEIGHT_FOR_TOTAL_CARD = 720;
 
 function getSearchText({ customer }: Debtor): string {
   return customerSearchText(customer);
@@ -33,6 +36,7 @@ export function CollectScreen(): ReactElement {
   const { store } = useBooks();
   const { timeZone } = useBusiness();
   const today = useToday();
+  const hasTotalCard = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOTAL_CARD;
   const isOwner = useMay('own');
   const isDownloading = useBooksState(({ sync }) => sync.progress !== null);
   const [selectedBand, setSelectedBand] = useState<AgeBand | null>(null);
@@ -80,12 +84,13 @@ export function CollectScreen(): ReactElement {
     }
     const summary = (
       <>
-        <FigureCard
-          label={t('customers.list.owed')}
-          amount={format.money(money(totalCents))}
-          caption={t('customers.list.debtors', { count: debtors.length })}
-          testID="collect-total"
-        />
+        {hasTotalCard && (
+          <FigureCard
+            label={t('customers.list.owed')}
+            amount={format.money(money(totalCents))}
+            caption={t('customers.list.debtors', { count: debtors.length })}
+          />
+        )}
         {isDownloading && (
           <Notice tone="caution" icon="cloud-download-outline" message={t('collect.arriving')} />
         )}
