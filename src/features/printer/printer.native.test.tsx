@@ -35,6 +35,7 @@ async function layOutRasterLines() {
 /** Opens a naira receipt in a Premium shop. */
 async function openReceipt({ isPaired = true } = {}) {
   const app = await prepareApp();
+  const captureView = jest.spyOn(app.services.sharing, 'captureView');
   const sale = saleData([line('2', '750', { name: 'سكر' })], {
     type: 'receipt',
     date: app.elsewhere.today(),
@@ -46,7 +47,7 @@ async function openReceipt({ isPaired = true } = {}) {
   if (isPaired) await writeSettings(app.services.storage, { device: PRINTER_58, paperWidth: 58 });
   app.render(`/documents/${sale.id}`, shopRoutes({ index: () => null, 'documents/[id]': DocumentScreen }));
   await advanceTime(2_000);
-  return app;
+  return { ...app, captureView };
 }
 
 test('the first Print offers pairing, then prints without another tap', async () => {
@@ -60,8 +61,7 @@ test('the first Print offers pairing, then prints without another tap', async ()
 });
 
 test('one capture is sliced into a band for each non-ASCII line', async () => {
-  const { outside, services } = await openReceipt();
-  const captureView = jest.spyOn(services.sharing, 'captureView');
+  const { outside, captureView } = await openReceipt();
 
   await pressButton('Print');
   await layOutRasterLines();
@@ -92,8 +92,8 @@ test('a job finishes after its screen has closed', async () => {
 });
 
 test('a failed capture shows "Printer not reachable"', async () => {
-  const { services } = await openReceipt();
-  jest.spyOn(services.sharing, 'captureView').mockRejectedValue(new Error('Out of memory'));
+  const { captureView } = await openReceipt();
+  captureView.mockRejectedValue(new Error('Out of memory'));
 
   await pressButton('Print');
   await layOutRasterLines();
