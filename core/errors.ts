@@ -1,8 +1,8 @@
-import english from './locales/en/errors.json';
+import english from './locales/en.json';
 import { fillIn, type Params } from './wording';
 
-/** The one list of codes is the keys of `locales/en/errors.json`. */
-export type ErrorCode = keyof typeof english;
+/** The one list of codes is the keys of `errors` in `locales/en.json`. */
+export type ErrorCode = keyof typeof english.errors;
 
 /** What the API calls an error. `message` is English; the app translates `code` with `params`. */
 export interface Problem {
@@ -14,11 +14,11 @@ export interface Problem {
 }
 
 export function isErrorCode(text: string): text is ErrorCode {
-  return Object.hasOwn(english, text);
+  return Object.hasOwn(english.errors, text);
 }
 
 export function problem(code: ErrorCode, params?: Params, field?: string): Problem {
-  const sentence = fillIn(english[code], params);
+  const sentence = fillIn(english.errors[code], params);
   return {
     code,
     message: field ? `${field}: ${sentence}` : sentence,

@@ -305,7 +305,7 @@ export interface ActivityParams {
 export interface Activity {
   id: string;
   uid: string;
-  /** A key of `locales/en/activity.json`, such as `payment.create`. */
+  /** A key of `activity` in `locales/en.json`, such as `payment.create`. */
   action: string;
   targetId: string;
   date: Day;

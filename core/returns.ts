@@ -38,7 +38,7 @@ export function priceReturn(sale: Sale, wanted: WriteData<'return.create'>['line
   const lines = wanted.map(({ index, qty, damaged = false }): ReturnedLine => {
     const line = saleLines[index] ?? refuse('line_unknown');
     const left = returnableQty(line);
-    if (thousandths(qty) > thousandths(left)) refuse('return_too_many', { left, name: line.name });
+    if (thousandths(qty) > thousandths(left)) refuse('return_exceeds_sold', { left, name: line.name });
     const counted = withReturned(line, thousandths(qty));
     saleLines[index] = counted;
     const lineTotal = money(returnedWorth(counted) - returnedWorth(line));

@@ -1,16 +1,14 @@
-import { createInstance } from 'i18next';
 import { createTransport } from 'nodemailer';
 
-import en from '@/core/locales/en/mail.json';
-import type { Params } from '@/core/wording';
+import { fillIn, type Params } from '@/core/wording';
 
+import { getMessages, type Messages } from './messages';
 import type { Settings } from './settings';
 
-const WORDINGS: Record<string, typeof en> = { en };
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
 export interface Mail {
-  kind: keyof typeof en;
+  kind: keyof Messages['mail'];
   to: string;
   language?: string | null;
   params: Params;
@@ -22,24 +20,17 @@ export interface Mailer {
 }
 
 /** Mail is plain text, so a shop's name is never markup. */
-export async function createMailer({ smtpUrl, mailFrom }: Settings): Promise<Mailer> {
+export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   const transport = createTransport({ url: smtpUrl, ...TIMEOUTS });
-  const t = await createInstance().init({
-    resources: Object.fromEntries(
-      Object.entries(WORDINGS).map(([language, translation]) => [language, { translation }]),
-    ),
-    interpolation: { escapeValue: false },
-  });
 
   return {
     async send({ kind, to, language, params }) {
-      const word = (part: 'subject' | 'body'): string =>
-        t(`${kind}.${part}`, { lng: language ?? 'en', replace: params, defaultValue: en[kind][part] });
+      const { subject, body } = getMessages(language).mail[kind];
       await transport.sendMail({
         from: mailFrom,
         to: { name: '', address: to },
-        subject: word('subject'),
-        text: word('body'),
+        subject: fillIn(subject, params),
+        text: fillIn(body, params),
         textEncoding: 'quoted-printable',
       });
     },

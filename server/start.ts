@@ -53,7 +53,7 @@ export async function startServer({
     closers.push(() => db.close());
     await migrate(db.sequelize);
 
-    const mailer = await createMailer(settings);
+    const mailer = createMailer(settings);
     const invitationMail = startChore(log, INVITATION_POLL_MS, () => mailNextInvitation({ db, mailer, log }));
     const sweep = startChore(log, SWEEP_MS, () => sweepExpired(db));
     closers.push(mailer.close, invitationMail.stop, sweep.stop);

@@ -28,7 +28,7 @@ describe('a sale', () => {
   test.each([
     [{ customerId: null, tenders: cash('9.99') }, 'walk_in_unpaid'],
     [{ tenders: cash('10.01') }, 'overpaid'],
-    [{ fxRate: '2' }, 'rate_must_be_one'],
+    [{ fxRate: '2' }, 'rate_not_allowed'],
     [{ currency: 'USD', fxRate: '1000000000000' }, 'too_large'],
     [{ customerId: '00000000-0000-4000-8000-000000000000' }, 'customer_unknown'],
   ])('%j is refused, and takes no number', async (more, code) => {

@@ -66,7 +66,7 @@ export function saleAsRungUp(
 }
 
 function checkSale({ business, member }: Step, sale: Sale): void {
-  if (sale.currency === business.currency && sale.fxRate !== '1') refuse('rate_must_be_one');
+  if (sale.currency === business.currency && sale.fxRate !== '1') refuse('rate_not_allowed');
   if (sale.lines.some((line) => compareDecimals(line.discountPct, member.maxDiscountPct) > 0)) {
     refuse('discount_limit', { limit: member.maxDiscountPct });
   }

@@ -19,7 +19,7 @@ describe('returns', () => {
     const id = await shop.sell([line('3', '9.99', { discountPct: '15' })], { taxRate: '7.5' });
     const notes = [await shop.takeBack(id, '1'), await shop.takeBack(id, '1'), await shop.takeBack(id, '1')];
     expect(notes.map((note) => shop.get(note).total)).toEqual(['9.13', '9.12', '9.13']);
-    expect(await refusalOf(shop.takeBack(id, '0.001'))).toBe('return_too_many');
+    expect(await refusalOf(shop.takeBack(id, '0.001'))).toBe('return_exceeds_sold');
   });
 
   test('one kept on account settles its sale, and the rest is credit', async () => {
@@ -51,7 +51,7 @@ describe('returns', () => {
       { index: 0, qty, damaged: true },
     ];
     expect(await refusalOf(shop.write('return.create', { refDocId, lines: twice('2') }))).toBe(
-      'return_too_many',
+      'return_exceeds_sold',
     );
     await shop.write('return.create', { refDocId, lines: twice('1') });
     expect([shop.get(productId).stockQty, shop.get(refDocId).lines[0].returnedQty]).toEqual(['8', '2']);

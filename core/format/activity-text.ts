@@ -1,5 +1,5 @@
 import { signOf } from '../decimal';
-import english from '../locales/en/activity.json';
+import english from '../locales/en.json';
 import type { Activity, ActivityItem, ActivityItemList, ActivityParams } from '../records';
 import { fillIn, type Params } from '../wording';
 import type { Formatter } from './formatter';
@@ -48,7 +48,7 @@ function formatParams(params: ActivityParams, format: ValueFormatter): Params {
   };
 }
 
-/** `getTemplate` returns the text under a key of `activity.json`, with its placeholders unfilled. */
+/** `getTemplate` returns the text under a key of the `activity` messages, with its placeholders unfilled. */
 export function formatActivity(
   { action, params }: ActivityContent,
   getTemplate: (key: string) => string,
@@ -63,7 +63,7 @@ export function formatActivity(
 }
 
 function getEnglishTemplate(key: string): string {
-  const templates: Record<string, Record<string, string>> = english;
+  const templates: Record<string, Record<string, string>> = english.activity;
   const [subject = '', verb = ''] = key.split('.');
   return templates[subject]?.[verb] ?? '';
 }

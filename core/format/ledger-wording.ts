@@ -8,7 +8,7 @@ type LedgerKey =
   | `ledger.method.${Method}`
   | `ledger.${'paidAtSale' | 'handedBack' | 'void' | 'due'}`;
 
-/** An i18next `t` that holds `locales/<language>/ledger.json` under `ledger`. */
+/** An i18next `t` that has the messages of `locales/<language>.json`. */
 export type LedgerTranslator = (
   key: LedgerKey,
   params: { number?: string; date?: string; what?: string },

@@ -1,4 +1,4 @@
-import { Router, type Request } from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { accountField } from '@/core/account';
@@ -10,18 +10,15 @@ import type { Context } from '../context';
 import { smallForm } from '../http/bodies';
 import { statusOf } from '../http/errors';
 import { createPagePolicy } from '../http/page';
+import { getRequestLanguage } from '../messages';
 import { deleteAccount } from './deletion';
-import { STYLE, WORDINGS, renderDeletionPage, type DeletionStep } from './deletion-page';
+import { STYLE, renderDeletionPage, type DeletionStep } from './deletion-page';
 
 const PATH = '/delete-account';
 
 const formSchema = z.object({ email: z.string(), code: z.string().optional(), sure: z.string().optional() });
 
 const pageHeaders = createPagePolicy(STYLE);
-
-function languageOf(request: Request): string {
-  return request.acceptsLanguages(Object.keys(WORDINGS)) || 'en';
-}
 
 /** Whether the address has an account is told only to someone who has read its mail. */
 async function advance(
@@ -47,10 +44,10 @@ async function advance(
 export function deletionPageRoutes(context: Context): Router {
   return Router()
     .get(PATH, pageHeaders, (request, response) => {
-      response.send(renderDeletionPage({ name: 'address', email: '' }, languageOf(request)));
+      response.send(renderDeletionPage({ name: 'address', email: '' }, getRequestLanguage(request)));
     })
     .post(PATH, pageHeaders, context.limits.byAddress, smallForm, async (request, response) => {
-      const language = languageOf(request);
+      const language = getRequestLanguage(request);
       const form = parseInput(formSchema, request.body);
       const { email } = form;
       try {

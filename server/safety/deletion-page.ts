@@ -1,11 +1,10 @@
 /** The page on which an account is deleted without the app, as Google Play requires. It needs no script. */
 import type { ErrorCode } from '@/core/errors';
 import { html, type Html } from '@/core/format/html';
-import deletion from '@/core/locales/en/deletion.json';
-import errors from '@/core/locales/en/errors.json';
 import { fillIn } from '@/core/wording';
 
 import { renderPage } from '../http/page';
+import { getMessages, type Messages } from '../messages';
 
 export interface DeletionStep {
   name: 'address' | 'code' | 'deleted' | 'noAccount';
@@ -13,10 +12,7 @@ export interface DeletionStep {
   error?: ErrorCode;
 }
 
-type Words = typeof deletion;
-
-const ENGLISH = { deletion, errors };
-export const WORDINGS: Record<string, typeof ENGLISH> = { en: ENGLISH };
+type Words = Messages['deletion'];
 
 export const STYLE = `
 h1 { font-size: 1.5rem; line-height: 1.25 }
@@ -55,7 +51,7 @@ function codeForm(words: Words, email: string, alert: Html | undefined): Html {
 }
 
 export function renderDeletionPage({ name, email, error }: DeletionStep, language: string): string {
-  const { deletion: words, errors: sentences } = WORDINGS[language] ?? ENGLISH;
+  const { deletion: words, errors: sentences } = getMessages(language);
   const alert = error && html`<p role="alert">${sentences[error]}</p>`;
   const body =
     name === 'deleted' || name === 'noAccount'

@@ -7,10 +7,10 @@ import { callerOf, memberWith, signedIn } from '../accounts/caller';
 import type { Context } from '../context';
 import { isOutage } from '../db/outage';
 import { createPagePolicy } from '../http/page';
+import { getRequestLanguage } from '../messages';
 import { PAGE_PATH, createLink, revokeLink, type LinkRequest } from './links';
 import { renderErrorPage, renderStatementPage } from './page';
 import { PAGE_STYLE } from './page-style';
-import { PAGE_LANGUAGES } from './page-text';
 import { getLogoId, readStatement } from './read-statement';
 
 /** Every response of the server already has `Cache-Control: no-store`. */
@@ -19,13 +19,9 @@ const setPrivacyHeaders: RequestHandler = (_request, response, next) => {
   next();
 };
 
-function getBrowserLanguage(request: Request): string {
-  return request.acceptsLanguages(PAGE_LANGUAGES) || 'en';
-}
-
 /** The same page for a revoked token and one that never existed. */
 function sendNotFoundPage(request: Request, response: Response): void {
-  response.status(404).send(renderErrorPage('notFound', getBrowserLanguage(request)));
+  response.status(404).send(renderErrorPage('notFound', getRequestLanguage(request)));
 }
 
 /** Public: the token in the path is the only credential. */
@@ -54,7 +50,7 @@ function createPageRouter({ db, log }: Context): Router {
     if (error instanceof URIError) return sendNotFoundPage(request, response);
     if (!isOutage(error)) return next(error);
     log.warn({ error }, 'unavailable');
-    response.status(503).send(renderErrorPage('unavailable', getBrowserLanguage(request)));
+    response.status(503).send(renderErrorPage('unavailable', getRequestLanguage(request)));
   };
 
   return router.use(sendNotFoundPage).use(sendErrorPage);

@@ -6,13 +6,14 @@ import { initReactI18next } from 'react-i18next';
 
 import { isErrorCode, type Problem } from '@/core/errors';
 import { matchLanguage, type Language } from '@/core/format/languages';
+import * as coreMessages from '@/core/locales';
 import { fillIn } from '@/core/wording';
 
-import * as locales from './locales';
+import * as appMessages from './locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof locales.en };
+    resources: { translation: typeof appMessages.en & typeof coreMessages.en };
   }
 }
 
@@ -23,7 +24,10 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: Object.fromEntries(
-    Object.entries(locales).map(([language, translation]) => [language, { translation }]),
+    Object.entries(appMessages).map(([language, messages]) => [
+      language,
+      { translation: { ...coreMessages[language as 'en'], ...messages } },
+    ]),
   ),
   lng: 'en',
   fallbackLng: 'en',

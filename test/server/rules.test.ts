@@ -169,7 +169,7 @@ describe.each(['in one batch', 'one at a time'])('pushed %s', (manner) => {
     const { documents, refused } = await play(sold, ...times(4, () => returnOf(sold)));
     expect(documents.map(({ total }) => total)).toEqual(['27.38', '9.13', '9.12', '9.13']);
     expect(documents[0]?.lines).toMatchObject([{ returnedQty: '3' }]);
-    expect(refused).toEqual(['return_too_many']);
+    expect(refused).toEqual(['return_exceeds_sold']);
   });
 
   test('a return kept on account pays its invoice and leaves credit', async () => {

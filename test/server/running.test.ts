@@ -141,7 +141,7 @@ describe('under a 512 MB heap', () => {
 
     const returns = [...sales, sales[0]!, sales[0]!].map((sold) => returnOf(sold));
     const reply = await shop.push([...returns, returns[0]!], { cursor, pull: true });
-    expect(outcomes(reply)).toEqual([...times(19, () => 'ok'), 'return_too_many', 'ok']);
+    expect(outcomes(reply)).toEqual([...times(19, () => 'ok'), 'return_exceeds_sold', 'ok']);
     expect(reply.body.results.at(-1)).toEqual(reply.body.results[0]);
     expect(reply.body.page).toMatchObject({ more: true, current: false });
     const { documents, businesses } = await shop.pullAll(cursor);

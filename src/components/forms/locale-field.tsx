@@ -19,6 +19,13 @@ const OPTIONS = {
   timeZone: timeZoneOptions,
 };
 
+const LABEL_KEYS = {
+  country: 'common.country',
+  currency: 'common.currency',
+  language: 'common.language',
+  timeZone: 'common.timeZone',
+} as const;
+
 interface LocaleFieldProps extends Omit<SelectFieldProps<string>, 'options' | 'label'> {
   kind: keyof typeof OPTIONS;
   label?: string;
@@ -30,5 +37,5 @@ export function LocaleField({ kind, label, value, ...field }: LocaleFieldProps):
   const { language } = useFormat();
   const all = useMemo(() => OPTIONS[kind](language), [kind, language]);
   const options = useMemo(() => withChosenFirst(all, value), [all, value]);
-  return <SelectField {...field} label={label ?? t(`common.${kind}`)} options={options} value={value} />;
+  return <SelectField {...field} label={label ?? t(LABEL_KEYS[kind])} options={options} value={value} />;
 }

@@ -1,2 +1,1 @@
-/** One line for each language's folder. */
-export { en } from './en';
+export { default as en } from './en.json';

@@ -1,10 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { en } from '@/src/i18n/locales/en';
+import coreMessages from '@/core/locales/en.json';
+import appMessages from '@/src/i18n/locales/en.json';
 
 /** A translation key or placeholder left as it is. An address such as `shop.example.com/x` is neither. */
-const RAW_KEY = `(?<![\\w@./-])(${Object.keys(en).join('|')})(\\.(?!example\\b)[a-z]\\w*)+(?![\\w@/-])(?<!\\.(csv|xlsx|pdf|png))|\\{\\{\\w+\\}\\}`;
+const RAW_KEY = `(?<![\\w@./-])(${Object.keys({ ...coreMessages, ...appMessages }).join('|')})(\\.(?!example\\b)[a-z]\\w*)+(?![\\w@/-])(?<!\\.(csv|xlsx|pdf|png))|\\{\\{\\w+\\}\\}`;
 
 async function axeFindings(page: Page): Promise<string[]> {
   // Legacy mode checks in the page itself, with no second tab. It only lacks other origins' frames.

@@ -33,7 +33,7 @@ export function QuantitySheet({
 
   const done = form.submit(({ qty }) => {
     if (qty && compareDecimals(qty, left) > 0)
-      refuse('return_too_many', { left: format.quantity(left), name: line.name }, 'qty');
+      refuse('return_exceeds_sold', { left: format.quantity(left), name: line.name }, 'qty');
     onChange(qty ?? '0');
     onClose();
   });

@@ -2,13 +2,13 @@ import type { Decimal } from '@/core/decimal';
 import type { Problem } from '@/core/errors';
 import type { Formatter } from '@/core/format/formatter';
 import { problemText, type Translate } from '@/src/i18n/translator';
-import type english from '@/src/i18n/locales/en/transfer.json';
+import type english from '@/src/i18n/locales/en.json';
 
 import type { Field } from '../table/fields';
 
 /** Why a row is skipped, or what the user should know about one that is not. */
 export interface Remark {
-  code: keyof typeof english.remark;
+  code: keyof typeof english.transfer.remark;
   field?: Field;
   /** The cell as it was written, or the name of another record. */
   text?: string;
