@@ -15,8 +15,8 @@ export class SimulatedPhone {
   isFull = false;
   isOffline = false;
   clockError = 0;
-  /** Ids of the writes that showed "saved". */
-  readonly saved: string[] = [];
+  /** Ids of the writes that showed "saved", except refused ones that a later save replaced. */
+  saved: string[] = [];
   readonly values = new Map<string, string>();
   /** Only this phone sells to this customer, 1.00 at a time, so the balance on screen counts its sales. */
   witness: { id: string; sales: number; inDoubt: number } | undefined;
@@ -65,9 +65,10 @@ export class SimulatedPhone {
   /** Answers whether the user was told "saved". */
   async save(intents, taps = 1) {
     this.newIds = [];
+    const replacedIds = this.findReplacedWriteIds(intents);
     const results = await Promise.allSettled(Array.from({ length: taps }, () => this.books.save(intents)));
     const failure = results.find(({ status }) => status === 'rejected')?.reason;
-    if (!failure) this.saved.push(...this.newIds);
+    if (!failure) this.saved = this.saved.filter((id) => !replacedIds.includes(id)).concat(this.newIds);
     else if (failure.problem.code === 'not_saved') assert(this.isFull || this.life.isOver, failure.cause);
     return !failure;
   }
@@ -82,5 +83,13 @@ export class SimulatedPhone {
     if (await this.save([{ type: 'sale.create', data }], taps))
       Object.assign(this.witness, { sales: this.witness.sales + 1, inDoubt: 0 });
     else if (!this.life.isOver) this.witness.inDoubt = 0;
+  }
+
+  /** Saving a record again replaces its refused writes of the same type. */
+  private findReplacedWriteIds(intents): string[] {
+    const refusedWrites = this.books.store.getState().refused.map(({ write }) => write);
+    return refusedWrites
+      .filter((write) => intents.some(({ type, data }) => type === write.type && data.id === write.data.id))
+      .map(({ id }) => id);
   }
 }
