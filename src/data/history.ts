@@ -37,8 +37,8 @@ export interface DaySales {
 }
 
 /** About this many records are parsed between two waits for storage, which keeps the screen responding. */
-const RECORDS_PER_STEP = 400;
-const MOST_DAYS_PER_STEP = 32;
+const RECORDS_PER_BATCH = 400;
+const MAX_DAYS_PER_BATCH = 32;
 const CUSTOMERS_PER_STEP = 100;
 
 function overlaid<T extends { id: string }>(stored: T[], changed: readonly T[]): T[] {
@@ -77,34 +77,36 @@ export class History {
   }
 
   /**
-   * Hands `visit` everything of one kind in a range, some whole days at a time from the newest day back,
-   * until it answers `false`. Voided records are included; `voided` gives them by the day of the void.
+   * Calls `visit` with every record of `kind` in `range`, in batches of whole days from the newest day back,
+   * until it returns `false`. Voided records are included; the kind `voided` yields them by the day of the void.
+   * A batch is sized from the previous one, so `maxDaysPerBatch` bounds it where days get much busier.
    */
   async scan<K extends keyof Daily>(
     kind: K,
     range: DayRange,
     visit: (records: Daily[K][]) => boolean | void,
+    maxDaysPerBatch = MAX_DAYS_PER_BATCH,
   ): Promise<void> {
-    // Taken before storage is read, so that nothing filed meanwhile is missed.
+    // Captured before storage is read, so that no record archived during the scan is missed.
     const { overlay, replica } = this.view;
     const changed = changedByDay(overlay, kind);
-    const shelved = await replica.archive.days();
-    const unshelved = [...changed.keys()].filter((day) => shelved.lastIndexOf(day) < 0);
-    const all = unshelved.length === 0 ? shelved : shelved.concat(unshelved).sort();
-    const days = range === ALL_DAYS ? all.slice() : all.filter((day) => isWithin(day, range));
+    const archivedDays = await replica.archive.days();
+    const overlayOnlyDays = [...changed.keys()].filter((day) => archivedDays.lastIndexOf(day) < 0);
+    const allDays = overlayOnlyDays.length === 0 ? archivedDays : archivedDays.concat(overlayOnlyDays).sort();
+    const days = range === ALL_DAYS ? allDays.slice() : allDays.filter((day) => isWithin(day, range));
 
-    for (let span = 1; days.length > 0;) {
-      const some = days.splice(-span);
-      const fresh = some.flatMap((day) => changed.get(day) ?? []);
-      const shown = (
-        kind === 'list' ? fresh.map((document) => entryOf(document as Document)) : fresh
+    for (let dayCount = 1; days.length > 0;) {
+      const batchDays = days.splice(-dayCount);
+      const batchChanges = batchDays.flatMap((day) => changed.get(day) ?? []);
+      const overlayRecords = (
+        kind === 'list' ? batchChanges.map((document) => entryOf(document as Document)) : batchChanges
       ) as Daily[K][];
-      const records = overlaid(await replica.archive.daily(kind, some), shown);
+      const records = overlaid(await replica.archive.daily(kind, batchDays), overlayRecords);
       if (visit(records) === false) return;
-      span = Math.min(
-        span * 2,
-        MOST_DAYS_PER_STEP,
-        Math.ceil((span * RECORDS_PER_STEP) / (records.length + 1)),
+      dayCount = Math.min(
+        dayCount * 2,
+        maxDaysPerBatch,
+        Math.ceil((dayCount * RECORDS_PER_BATCH) / (records.length + 1)),
       );
     }
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test, vi } from 'vitest';
 
+import { shiftDay } from '@/core/dates';
 import { paperText } from '@/src/features/paper/paper-text';
 import { stationeryOf } from '@/src/features/paper/stationery';
 import { createCashSale, createDailySales, openMeteredShop } from '@/test/support/metered-shop';
@@ -97,6 +98,15 @@ test("a year's report is read in small batches", async () => {
   const readSizes = await measureReads(() => buildReport(books, LAST_365_DAYS));
   const totalSize = readSizes.reduce((sum, size) => sum + size);
   expect(Math.max(...readSizes)).toBeLessThan(totalSize / 10);
+});
+
+test('a busy season that precedes quiet weeks is still read in small batches', async () => {
+  const { books, saveAndSync, measureReads } = await openMeteredShop();
+  const quietWeeks = Array.from({ length: 31 }, (_, index) => createCashSale('1', shiftDay(TODAY, -index)));
+  await saveAndSync([...createDailySales('2026-12-31', 31), ...quietWeeks]);
+  const readSizes = await measureReads(() => buildReport(books, LAST_365_DAYS));
+  const totalSize = readSizes.reduce((sum, size) => sum + size);
+  expect(Math.max(...readSizes)).toBeLessThan(totalSize / 5);
 });
 
 test('an aborted report stops at the next batch', async () => {

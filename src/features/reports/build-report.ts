@@ -1,6 +1,7 @@
 import { daysBetween, type Day, type DayRange } from '@/core/dates';
 import { refuse } from '@/core/errors';
 import { debtTotals, type DebtTotals } from '@/core/ledger';
+import type { Document } from '@/core/records';
 import { ReportAccumulator, type ReportTotals } from '@/core/report';
 import { may } from '@/core/rights';
 import type { Books } from '@/src/data/books';
@@ -21,6 +22,9 @@ export interface ReportOptions {
   onProgress?: (fraction: number) => void;
 }
 
+/** A batch is parsed synchronously. This keeps it short when the scan passes from quiet weeks into busy ones. */
+const MAX_DAYS_PER_BATCH = 4;
+
 /**
  * Reads only the documents in `range`, unsent writes included. They are summed one storage batch at a time,
  * so memory does not grow with their number and input is handled between batches.
@@ -35,12 +39,13 @@ export async function buildReport(
 
   const accumulator = new ReportAccumulator();
   const dayCount = daysBetween(range.from, range.to) + 1;
-  onProgress?.(0);
-  await books.history.scan('documents', range, (documents) => {
+  const addBatch = (documents: Document[]): void => {
     if (signal?.aborted) throw new Error(`Report aborted: range ${range.from} to ${range.to}`);
     for (const document of documents) accumulator.addDocument(document);
     if (documents[0]) onProgress?.((daysBetween(documents[0].date, range.to) + 1) / dayCount);
-  });
+  };
+  onProgress?.(0);
+  await books.history.scan('documents', range, addBatch, MAX_DAYS_PER_BATCH);
 
   const { customers, products, sync } = books.store.getState();
   const totals = accumulator.getTotals();
