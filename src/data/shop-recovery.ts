@@ -31,7 +31,7 @@ export async function findRecoverableShop(
     if (!business || member?.role !== 'owner' || member.email !== email) continue;
 
     const queuedWrites = [...stored.outbox.queue.values()].map(({ write }) => write);
-    const writes = [...(await stored.keptWrites()), ...queuedWrites];
+    const writes = [...(await stored.readKeptWrites()), ...queuedWrites];
     if (writes[0]?.type === 'business.save') return { ...candidate, name: business.name, writes };
   }
   return null;

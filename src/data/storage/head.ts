@@ -33,6 +33,8 @@ export interface HeadData {
   replica: ReplicaPosition;
   outbox: OutboxPosition;
   keptDays: Day[];
+  /** Selects the key prefix of the kept writes, so one head write replaces them all. Absent means 0. */
+  keptGeneration: number;
   cursor: string | null;
   progress: number | null;
   syncedAt: Instant | null;
@@ -49,7 +51,8 @@ export class Head {
 
   static async open(storage: ScopedStorage, newId: () => string): Promise<Head> {
     const stored: HeadData | null = JSON.parse((await storage.read(KEY)) ?? 'null');
-    if (stored) return stored.format > FORMAT ? refuse('newer_format') : new Head(storage, stored);
+    if (stored && stored.format > FORMAT) refuse('newer_format');
+    if (stored) return new Head(storage, { ...stored, keptGeneration: stored.keptGeneration ?? 0 });
 
     const deviceId = newId();
     const randomBytes = deviceId.slice(0, 8).match(/../g) ?? [];
@@ -62,6 +65,7 @@ export class Head {
       replica: { generation: 0, journal: { from: 0, to: 0 }, pages: {} },
       outbox: { from: 0, held: [], tempCount: 0 },
       keptDays: [],
+      keptGeneration: 0,
       cursor: null,
       progress: null,
       syncedAt: null,

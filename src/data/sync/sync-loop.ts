@@ -6,6 +6,7 @@ import { countChanges } from '@/core/collections';
 import { Refusal, problem, refuse, type ErrorCode, type Problem } from '@/core/errors';
 import { LIMITS } from '@/core/limits';
 import { CLOCK_TOLERANCE_MS, type PullPage, type WriteResult } from '@/core/protocol';
+import { seesCosts } from '@/core/rights';
 
 import { getPictureUrls, type Pictures } from '../pictures';
 import type { Queued } from '../storage/outbox';
@@ -113,7 +114,7 @@ export class SyncLoop {
   private async resendKept(): Promise<void> {
     const { stored, calls, pictures } = this.parts;
     const { outbox } = stored;
-    const kept = await stored.keptWrites();
+    const kept = await stored.readKeptWrites();
     await pictures.sendAgain(getPictureUrls(kept));
 
     this.resent = [];
@@ -170,7 +171,12 @@ export class SyncLoop {
     if (countChanges(intake.older) > 0) view.publish();
     if (page.current) this.doubtTheMissing();
     if (countChanges(intake.changes) > 0 || (page.older && !page.more)) await this.retryUnblocked();
-    await stored.tidy(page.now.slice(0, 10), () => view.rebuild());
+    const { me } = view.store.getState();
+    await stored.runMaintenance({
+      today: page.now.slice(0, 10),
+      mayStoreCosts: me === null || seesCosts(me.role),
+      rebuildView: () => view.rebuild(),
+    });
   }
 
   /** Checks a pull from nothing before it replaces the phone's books. */
