@@ -1,2 +1,3 @@
 export { default as en } from './en.json';
+export { default as es } from './es.json';
 export { default as fr } from './fr.json';
