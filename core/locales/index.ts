@@ -1,3 +1,4 @@
+export { default as ar } from './ar.json';
 export { default as en } from './en.json';
 export { default as es } from './es.json';
 export { default as fr } from './fr.json';
