@@ -12,7 +12,11 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['**/*.native.test.{ts,tsx}'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro follows a package's `browser` field on phones too, and Jest does not.
+    '^@canvas/image-data$': '@canvas/image-data/browser.js',
+  },
   setupFiles: ['<rootDir>/test/native/setup-hermes.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   transformIgnorePatterns: [

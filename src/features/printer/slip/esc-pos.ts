@@ -1,3 +1,5 @@
+import './image-data-polyfill';
+
 import ReceiptPrinterEncoder, { type ImageOptions } from '@point-of-sale/receipt-printer-encoder';
 
 import { sliceRows, type Bitmap } from '../raster/bitmap';
