@@ -76,7 +76,8 @@ test("Android asks only for what the app uses, its libraries' manifests included
     WAKE_LOCK: 'always',
     VIBRATE: 'always',
   };
-  const lock = { USE_BIOMETRIC: 'always', USE_FINGERPRINT: 'always' };
+  // expo-screen-capture registers a callback at launch, which Android 14 allows only with DETECT_SCREEN_CAPTURE.
+  const lock = { USE_BIOMETRIC: 'always', USE_FINGERPRINT: 'always', DETECT_SCREEN_CAPTURE: 'always' };
   const printer = { BLUETOOTH_SCAN: 'always', BLUETOOTH_CONNECT: 'always' };
   const printerOnOldPhones = {
     BLUETOOTH: 30,

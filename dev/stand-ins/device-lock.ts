@@ -6,5 +6,6 @@ export function createDeviceLockStandIn(outside: Outside): DeviceLock {
   return {
     available: async () => outside.state.hasScreenLock,
     unlock: async () => outside.state.hasScreenLock && !outside.isDenied('lock'),
+    setPreviewHidden: async () => undefined,
   };
 }

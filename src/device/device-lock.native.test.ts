@@ -1,5 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import { deviceLock } from './device-lock';
 
@@ -8,6 +10,7 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
+jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn() }));
 
 test('a PIN alone is a lock', async () => {
   jest
@@ -30,4 +33,10 @@ test('only a success unlocks, and the PIN is always offered', async () => {
   expect(await deviceLock.unlock('Unlock')).toBe(false);
   expect(await deviceLock.unlock('Unlock')).toBe(false);
   expect(authenticateAsync).toHaveBeenCalledWith({ promptMessage: 'Unlock', disableDeviceFallback: false });
+});
+
+test('hiding the preview blocks screen capture on Android only', async () => {
+  await deviceLock.setPreviewHidden(true);
+
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

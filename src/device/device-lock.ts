@@ -1,4 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import type { DeviceLock } from '@/src/services/device-lock';
 
@@ -10,4 +12,9 @@ export const deviceLock: DeviceLock = {
       ({ success }) => success,
       () => false,
     ),
+  async setPreviewHidden(isHidden) {
+    // Android captures its thumbnail before a cover can render. iOS gives the app time to render one.
+    if (Platform.OS !== 'android') return;
+    await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+  },
 };

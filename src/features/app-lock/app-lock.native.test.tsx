@@ -37,6 +37,7 @@ function ScreenWithSheet() {
 async function renderWithLock() {
   const picturePicker = { pick: () => new Promise<null>(() => undefined), recover: async () => null };
   const app = await prepareApp({ picturePicker });
+  jest.spyOn(app.services.deviceLock, 'setPreviewHidden');
   await (await AppLock.load(app.services)).changeTimeout(1, 'Confirm');
   app.render('/', shopRoutes({ index: ScreenWithSheet }));
   await screen.findByLabelText('Note');
@@ -82,4 +83,10 @@ test('a round trip to the camera does not lock', async () => {
   await pressButton('Camera');
   await backgroundApp(5);
   expect(screen.queryByLabelText('Note')).not.toBeNull();
+});
+
+test('the recent-apps preview is hidden while the lock is on', async () => {
+  const { services } = await renderWithLock();
+
+  expect(services.deviceLock.setPreviewHidden).toHaveBeenLastCalledWith(true);
 });

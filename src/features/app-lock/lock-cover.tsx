@@ -9,6 +9,7 @@ import { Button } from '@/src/components/ui';
 import { Brand } from '@/src/features/accounts/brand';
 import { useSingleFlight } from '@/src/hooks';
 import { useLatest } from '@/src/providers';
+import { useServices } from '@/src/services';
 
 import type { AppLock } from './app-lock';
 
@@ -60,8 +61,20 @@ function LockScreen({ lock }: LockProps): ReactElement {
   );
 }
 
+function useHiddenPreview(lock: AppLock): void {
+  const { deviceLock } = useServices();
+  const isLockEnabled = useStore(lock.store, (state) => state.timeoutMinutes !== null);
+  useEffect(() => {
+    if (!isLockEnabled) return undefined;
+    // Both calls reject only if the activity is already destroyed, when there is no window to change.
+    deviceLock.setPreviewHidden(true).catch(() => undefined);
+    return () => void deviceLock.setPreviewHidden(false).catch(() => undefined);
+  }, [deviceLock, isLockEnabled]);
+}
+
 export function LockCover({ lock }: LockProps): ReactElement | null {
   const status = useStore(lock.store, (state) => state.status);
+  useHiddenPreview(lock);
   if (status === 'unlocked') return null;
   if (status === 'locked') return <LockScreen lock={lock} />;
   return (
