@@ -2,20 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import permissionPrompts from './assets/permission-prompts.json';
 import { version } from './package.json';
 
 const APP_ID = 'com.tillslate.app';
 const BRAND = '#80583a';
 const PAGE = { light: '#faf8f5', dark: '#17130f' };
 
-const WHY = {
-  camera: 'Tillslate uses the camera to scan barcodes and to photograph your products and logo.',
-  photos: 'Tillslate uses the picture that you choose as your logo or as a product photo.',
-  contacts:
-    'Tillslate shows your contacts so that you can add them as customers. Only those you choose are saved.',
-  bluetooth: 'Tillslate uses Bluetooth to find your receipt printer and to print on it.',
-  faceId: 'Tillslate uses Face ID to unlock your books.',
-};
+const ENGLISH_PROMPTS = permissionPrompts.en.ios;
 
 /** Asked for by Expo's template or by a library, for features that the app does not use. */
 const UNUSED_PERMISSIONS = [
@@ -45,9 +39,11 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: permissionPrompts,
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -72,15 +68,35 @@ const config: ExpoConfig = {
       },
     ],
     // Its backup rules also keep the books out of Android's backups, which would copy one outbox to two phones.
-    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: WHY.faceId }],
-    ['expo-local-authentication', { faceIDPermission: WHY.faceId }],
-    ['expo-camera', { cameraPermission: WHY.camera, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-secure-store',
+      { configureAndroidBackup: true, faceIDPermission: ENGLISH_PROMPTS.NSFaceIDUsageDescription },
+    ],
+    ['expo-local-authentication', { faceIDPermission: ENGLISH_PROMPTS.NSFaceIDUsageDescription }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: ENGLISH_PROMPTS.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     [
       'expo-image-picker',
-      { cameraPermission: WHY.camera, photosPermission: WHY.photos, microphonePermission: false },
+      {
+        cameraPermission: ENGLISH_PROMPTS.NSCameraUsageDescription,
+        photosPermission: ENGLISH_PROMPTS.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
     ],
-    ['expo-contacts', { contactsPermission: WHY.contacts }],
-    ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: WHY.bluetooth }],
+    ['expo-contacts', { contactsPermission: ENGLISH_PROMPTS.NSContactsUsageDescription }],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: ENGLISH_PROMPTS.NSBluetoothAlwaysUsageDescription,
+      },
+    ],
     ['expo-build-properties', { android: { extraMavenRepos: [pathToFileURL(notifeeRepository).href] } }],
     ['./plugins/with-storage-size.ts', { megabytes: 512 }],
     ['./plugins/with-notification-icon.ts', { image: './assets/notification-icon.png' }],

@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { LANGUAGE_CODES } from '@/core/format/languages';
+
 const ROOT = join(import.meta.dirname, '..');
 const APP_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
@@ -114,6 +116,14 @@ test('iOS asks only for what the app uses, and says why in its own words', () =>
   });
   expect(plist).not.toMatch(/UIBackgroundModes|ExpoLocalization_/);
   expect(generated('ios/Tillslate/Tillslate.entitlements')).not.toContain('<key>');
+});
+
+test.each(LANGUAGE_CODES)('iOS has every permission prompt in language %s', (language) => {
+  const strings = generated(`ios/Tillslate/Supporting/${language}.lproj/InfoPlist.strings`);
+
+  const permissions = strings.match(/(?<=^NS)\w+(?=UsageDescription = ".+";$)/gm);
+
+  expect(permissions?.sort()).toEqual(['BluetoothAlways', 'Camera', 'Contacts', 'FaceID', 'PhotoLibrary']);
 });
 
 test('Android has room for large books, keeps them out of backups, and refuses plain http', () => {
