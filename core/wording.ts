@@ -1,6 +1,11 @@
+import { embedValue, hasRtlLetter } from './format/bidi';
+
 export type Params = Record<string, string | number>;
 
-/** Fills the `{{placeholders}}` of an English sentence for API clients. The app translates by code instead. */
+/** Replaces each `{{placeholder}}` of `sentence` with its value in `params`, or with nothing. */
 export function fillIn(sentence: string, params: Params = {}): string {
-  return sentence.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(params[name] ?? ''));
+  const direction = hasRtlLetter(sentence) ? 'rtl' : 'ltr';
+  return sentence.replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
+    embedValue(String(params[name] ?? ''), direction),
+  );
 }

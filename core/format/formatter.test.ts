@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { currencyOfCountry } from './countries';
-import { currencyOf, isCurrency, listCurrencies } from './currencies';
+import { currencyOfCountry, listCountries } from './countries';
+import { CURRENCY_CODES, currencyOf, isCurrency, listCurrencies } from './currencies';
 import { formatterFor } from './formatter';
-import { matchLanguage } from './languages';
+import { LANGUAGE_CODES, matchLanguage } from './languages';
+import { parseAmount } from './parse-amount';
 
 const lagos = { language: 'en', country: 'NG', currency: 'NGN', timeZone: 'Africa/Lagos' };
 
@@ -41,6 +42,35 @@ test("instants show in the shop's zone, and days never shift", () => {
   expect(formatterFor(lagos).dateTime('2027-01-06T23:30:00.000Z')).toMatch(/^7 Jan 2027, 0?0:30$/);
   expect(formatterFor({ ...lagos, timeZone: 'Pacific/Honolulu' }).day('2027-01-07')).toBe('7 Jan 2027');
   expect(formatterFor({ language: 'ar', country: 'SA' }).day('2027-01-07')).toBe('7 يناير 2027');
+});
+
+test.each([
+  ['en', 'NG', '7 Jan 2027'],
+  ['es', 'MX', '7 ene 2027'],
+  ['fr', 'SN', '7 janv. 2027'],
+  ['pt', 'BR', '7 de jan. de 2027'],
+  ['ar', 'EG', '7 يناير 2027'],
+  ['hi', 'IN', '7 जन॰ 2027'],
+  ['sw', 'KE', '7 Jan 2027'],
+  ['id', 'ID', '7 Jan 2027'],
+])('%s in %s formats a date as %s', (language, country, expected) => {
+  expect(formatterFor({ language, country }).day('2027-01-07')).toBe(expected);
+});
+
+test("every country's currency is in the currency list", () => {
+  const countryCodes = listCountries('en').map(({ code }) => code);
+
+  expect(countryCodes.filter((code) => !isCurrency(currencyOfCountry(code) ?? ''))).toEqual([]);
+});
+
+test.each(LANGUAGE_CODES)('an amount formatted in language %s parses back in every currency', (language) => {
+  const format = formatterFor({ language });
+
+  const failedCodes = CURRENCY_CODES.filter(
+    (code) => parseAmount(format.money('-1234567.50', code), 'money') !== '-1234567.50',
+  );
+
+  expect(failedCodes).toEqual([]);
 });
 
 test('currencies are those in use', () => {

@@ -22,3 +22,8 @@ test("a fixed translator keeps its language when the screen's changes", async ()
   await changeLanguage('fr-SN');
   expect([currentLanguage(), english('common.save')]).toEqual(['fr', 'Save']);
 });
+
+test('an interpolated value in the opposite direction is isolated', () => {
+  expect(translatorFor('en')('collect.remind', { name: 'أحمد' })).toBe('Remind \u200e\u2068أحمد\u2069');
+  expect(translatorFor('ar')('collect.remind', { name: 'Ada' })).toContain('\u200f\u2068Ada\u2069');
+});

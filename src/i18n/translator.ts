@@ -1,11 +1,12 @@
 // Hermes has no plural rules, and i18next reads them as it starts.
 import 'intl-pluralrules';
 
-import { createInstance, type ParseKeys, type TFunction } from 'i18next';
+import { createInstance, type FormatterModule, type ParseKeys, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { isErrorCode, type Problem } from '@/core/errors';
-import { matchLanguage, type Language } from '@/core/format/languages';
+import { embedValue } from '@/core/format/bidi';
+import { directionOf, matchLanguage, type Language } from '@/core/format/languages';
 import * as coreMessages from '@/core/locales';
 import { fillIn } from '@/core/wording';
 
@@ -20,21 +21,34 @@ declare module 'i18next' {
 export type Translate = TFunction;
 export type TextKey = ParseKeys;
 
+/** Values arrive formatted by `Formatter`, so this has no named formats and only isolates mixed scripts. */
+const bidiFormatter: FormatterModule = {
+  type: 'formatter',
+  init() {},
+  add() {},
+  addCached() {},
+  format: (value, _format, language = 'en') =>
+    typeof value === 'string' ? embedValue(value, directionOf(language)) : value,
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    Object.entries(appMessages).map(([language, messages]) => [
-      language,
-      { translation: { ...coreMessages[language as 'en'], ...messages } },
-    ]),
-  ),
-  lng: 'en',
-  fallbackLng: 'en',
-  initAsync: false,
-  // Whoever puts text into HTML escapes it there.
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(bidiFormatter)
+  .use(initReactI18next)
+  .init({
+    resources: Object.fromEntries(
+      Object.entries(appMessages).map(([language, messages]) => [
+        language,
+        { translation: { ...coreMessages[language as 'en'], ...messages } },
+      ]),
+    ),
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // Whoever puts text into HTML escapes it there.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });
 
 export function currentLanguage(): Language {
   return matchLanguage(i18n.language);

@@ -60,6 +60,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const isSecret = content === 'password' || content === 'newPassword';
+  const isLeftToRight = content !== undefined && content !== 'name';
   const unitVariant = large ? 'title' : 'strong';
   const [selection, setSelection] = useState<TextInputProps['selection']>();
 
@@ -103,14 +104,20 @@ export function TextField({
           onFocus={(event) => {
             setFocused(true);
             // iOS ignores `selectTextOnFocus` with `autoFocus`, so typed digits would be appended to the value.
-            if (input.selectTextOnFocus && input.value !== '') setSelection({ start: 0, end: input.value.length });
+            if (input.selectTextOnFocus && input.value !== '')
+              setSelection({ start: 0, end: input.value.length });
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[field.input, large && styles.large, input.multiline && styles.multiline]}
+          style={[
+            field.input,
+            large && styles.large,
+            input.multiline && styles.multiline,
+            isLeftToRight && styles.leftToRight,
+          ]}
         />
         {suffix ? (
           <AppText aria-hidden variant={unitVariant} tone="soft" style={field.after}>
@@ -133,5 +140,7 @@ export function TextField({
 
 const useStyles = themedStyles(({ lettering }) => ({
   large: { minHeight: 64, fontFamily: lettering.title.fontFamily, fontSize: lettering.title.fontSize },
+  // A right-to-left paragraph would reverse the digit groups of `0803 555 0141`.
+  leftToRight: { writingDirection: 'ltr' },
   multiline: { minHeight: 96, paddingVertical: space[3], textAlignVertical: 'top' },
 }));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_ALIGN, themedStyles, type Alignment, type TextVariant, type Tone } from '@/src/theme';
+import { setBaseDirection } from '@/core/format/bidi';
+import { TEXT_ALIGN, themedStyles, useTheme, type Alignment, type TextVariant, type Tone } from '@/src/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -14,10 +15,18 @@ export function AppText({
   tone = 'ink',
   align = 'start',
   style,
+  children,
   ...rest
 }: AppTextProps): ReactElement {
   const styles = useStyles();
-  return <Text {...rest} style={[styles[variant], styles[align], styles[tone], style]} />;
+  const { direction } = useTheme();
+  // Android has no `writingDirection` style, so the direction is set in the text itself.
+  const content = typeof children === 'string' ? setBaseDirection(children, direction) : children;
+  return (
+    <Text {...rest} style={[styles[variant], styles[align], styles[tone], style]}>
+      {content}
+    </Text>
+  );
 }
 
 const useStyles = themedStyles(({ colors, lettering }) => ({

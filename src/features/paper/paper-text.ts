@@ -1,25 +1,23 @@
+import { embedValue } from '@/core/format/bidi';
 import { translatorFor } from '@/src/i18n/translator';
 
 import { narrowRow, rowCount, type Paper, type PaperFigure, type PaperTable } from './paper';
 
 /** Beyond this a message stops being short, and gives only the number of lines. */
 const MOST_ROWS = 12;
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
 const pair = ({ label, value }: PaperFigure): string => `${label}: ${value}`;
 
 /** The paper as a message. An SMS is paid for by its length, so `brief` leaves out the rows and the footer. */
 export function paperText(paper: Paper, length: 'full' | 'brief'): string {
   const t = translatorFor(paper.language);
-  // A name that runs the other way would drag the figures beside it out of order.
-  const isolated = (name: string): string =>
-    paper.direction === 'rtl' || RIGHT_TO_LEFT_LETTER.test(name) ? `\u2068${name}\u2069` : name;
+  const embedName = (name: string): string => embedValue(name, paper.direction);
 
   const tableLines = (table: PaperTable): (string | undefined)[] => [
     table.heading,
     ...table.rows.map((row) => {
       const { name, detail, figure } = narrowRow(table, row);
-      return pair({ label: detail ? `${isolated(name)} (${detail})` : isolated(name), value: figure });
+      return pair({ label: detail ? `${embedName(name)} (${detail})` : embedName(name), value: figure });
     }),
   ];
   const count = rowCount(paper);
@@ -31,7 +29,7 @@ export function paperText(paper: Paper, length: 'full' | 'brief'): string {
       shop.name,
       number ? `${title} ${number}` : title,
       stamp?.kind === 'void' && stamp.text,
-      party && pair({ label: party.label, value: isolated(party.name) }),
+      party && pair({ label: party.label, value: embedName(party.name) }),
       ...paper.facts.filter((fact) => !paper.totals.includes(fact)).map(pair),
     ],
     ...(length === 'full' ? tables : []),

@@ -2,6 +2,7 @@
  * One description of anything that the shop hands over, already worded and formatted. The screen, the PDF, the
  * picture, the message and the printed slip only lay it out, so they cannot disagree.
  */
+import { hasRtlLetter, isolateText } from '@/core/format/bidi';
 import type { Direction, Language } from '@/core/format/languages';
 
 import type { DesignId } from './designs';
@@ -73,8 +74,11 @@ export interface Paper {
   sendTo: string | null;
 }
 
+/** If any part has right-to-left letters, all are isolated, so that none reorders the digits of the next. */
 export function joinDetails(parts: (string | null | undefined | false)[]): string | undefined {
-  return parts.filter(Boolean).join(' · ') || undefined;
+  const texts = parts.flatMap((part) => part || []);
+  const needsIsolates = texts.length > 1 && texts.some(hasRtlLetter);
+  return (needsIsolates ? texts.map(isolateText) : texts).join(' · ') || undefined;
 }
 
 /** For a screen's subtitle: on a small phone the totals are off-screen until the user scrolls. */

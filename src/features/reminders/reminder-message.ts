@@ -1,3 +1,4 @@
+import { embedValue } from '@/core/format/bidi';
 import { formatterFor } from '@/core/format/formatter';
 import type { Business, Customer } from '@/core/records';
 import { translatorFor } from '@/src/i18n/translator';
@@ -35,7 +36,7 @@ export function buildReminderMessage(shop: Shop, customer: Recipient): string {
   const body = template.replace(PLACEHOLDER_PATTERN, (_, name: string) => {
     const placeholder = name.toLowerCase() as Placeholder;
     used.add(placeholder);
-    return values[placeholder];
+    return embedValue(values[placeholder], format.direction);
   });
 
   const paragraphs = [body.trim()];
