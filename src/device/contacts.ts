@@ -9,6 +9,7 @@ import {
 import type { Contacts, PhoneContact } from '@/src/services/contacts';
 
 import { refusing } from './refusing';
+import { waitForDismissal } from './system-dismissal';
 
 const FIELDS = [
   ContactField.FULL_NAME,
@@ -41,6 +42,7 @@ export const contacts: Contacts = {
   pick: () =>
     refusing('contact_unreadable', async () => {
       const picked = await Contact.presentPicker();
+      await waitForDismissal();
       return picked ? contactOf(await picked.getDetails(FIELDS)) : null;
     }),
   list: () =>

@@ -5,6 +5,7 @@ import type { FilePicker } from '@/src/services/pickers';
 
 import { checkFileSize } from './file-rules';
 import { refusing } from './refusing';
+import { waitForDismissal } from './system-dismissal';
 
 export const filePicker: FilePicker = {
   pick: (mostBytes) =>
@@ -13,6 +14,7 @@ export const filePicker: FilePicker = {
       const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
       const asset = assets?.[0];
       if (!asset) return null;
+      await waitForDismissal();
       const copy = new File(asset.uri);
       try {
         checkFileSize(copy.size, mostBytes);
