@@ -105,4 +105,7 @@ export const TYPE_SCALE = {
   caption: { size: 12, weight: 'semibold' },
 } as const;
 
+/** iOS's largest text size is 357%, at which a header and a footer would fill the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export type TextVariant = keyof typeof TYPE_SCALE;

@@ -29,3 +29,9 @@ export async function tap(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
+
+/** Renders one screen, and waits for the icon font to load. */
+export async function renderScreen(Screen: () => ReactElement): Promise<void> {
+  renderParts({ index: Screen });
+  await act(async () => undefined);
+}

@@ -1,11 +1,11 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, size, space, themedStyles } from '@/src/theme';
 
-import { SCROLLING } from '../layout';
+import { FormScrollView, useKeyboardOverlap } from '../layout';
 import { AppText, IconButton, Notice } from '../ui';
 import { useConfirmDiscard } from './confirm';
 import { Overlay } from './overlay';
@@ -50,6 +50,7 @@ function OpenSheet({
   const styles = useStyles();
   const id = useId();
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardOverlap();
   const confirmDiscard = useConfirmDiscard();
 
   function dismiss(): void {
@@ -61,12 +62,17 @@ function OpenSheet({
 
   return (
     <Overlay id={id} label={title} onDismiss={dismiss}>
-      <View style={[styles.place, { paddingTop: insets.top + space[6] }]}>
+      <View
+        testID="sheet-frame"
+        onLayout={keyboard.onLayout}
+        style={[styles.frame, { paddingTop: insets.top + space[6] }]}
+      >
         <Animated.View
+          testID="sheet"
           style={[
             styles.sheet,
             !scroll && styles.fill,
-            { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
+            { paddingBottom: Math.max(insets.bottom, keyboard.overlap), transform: [{ translateY: offset }] },
           ]}
         >
           <View {...grip}>
@@ -88,9 +94,9 @@ function OpenSheet({
             </View>
           </View>
           {scroll ? (
-            <ScrollView {...SCROLLING} style={styles.hug} contentContainerStyle={styles.content}>
+            <FormScrollView style={styles.hug} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
@@ -108,7 +114,7 @@ function OpenSheet({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  place: {
+  frame: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks';
 import { useFormat } from '@/src/i18n';
 import { useServices } from '@/src/services';
 import { corner, size, space, themedStyles } from '@/src/theme';
@@ -25,9 +26,11 @@ export function KeypadDisplay({ label, value, currency, compact }: KeypadDisplay
   const format = useFormat();
   const terms = value.replace(/\./g, format.decimalMark).split('+');
   const latest = terms.length > MOST_TERMS_SHOWN ? ['…', ...terms.slice(-MOST_TERMS_SHOWN)] : terms;
+  const total = format.money(keypadTotal(value), currency);
+  useAnnouncement(value && total);
 
   return (
-    <View accessible aria-live="polite" style={styles.display}>
+    <View accessible style={styles.display}>
       {!compact && (
         <AppText variant="label" tone="soft" align="center">
           {label}
@@ -39,7 +42,7 @@ export function KeypadDisplay({ label, value, currency, compact }: KeypadDisplay
         align="center"
         style={!compact && styles.total}
       >
-        {format.money(keypadTotal(value), currency)}
+        {total}
       </AmountText>
       <AmountText variant="body" tone="soft" align="center">
         {/[+.]/.test(value) ? format.leftToRight(latest.join(' + ')) : ' '}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks';
 import { corner, size, space, themedStyles } from '@/src/theme';
 
 import { AppText, useUnfoldOnError } from '../ui';
@@ -20,8 +22,10 @@ export function Labelled({
   error,
   children,
 }: FieldWords & { hideLabel?: boolean; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   const styles = useFieldStyles();
   useUnfoldOnError(error);
+  useAnnouncement(error && t('common.labelledValue', { label, value: error }));
   return (
     <View style={styles.labelled}>
       {!hideLabel && (
@@ -31,7 +35,7 @@ export function Labelled({
       )}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" tone="bad">
+        <AppText role="alert" variant="label" tone="bad">
           {error}
         </AppText>
       ) : null}

@@ -2,7 +2,7 @@ import { startTransition, useOptimistic, useState, type ReactElement, type React
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { useTheme } from '@/src/theme';
+import { MAX_FONT_SCALE, useTheme } from '@/src/theme';
 
 import { Icon, IconButton } from '../ui';
 import { useFieldStyles } from './labelled';
@@ -58,6 +58,7 @@ export function SearchBox({
         placeholderTextColor={colors.soft}
         cursorColor={colors.brand}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,9 +1,20 @@
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  startTransition,
+  use,
+  useEffect,
+  useOptimistic,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { space, themedStyles, useTheme } from '@/src/theme';
+import { MAX_FONT_SCALE, space, themedStyles, useTheme } from '@/src/theme';
 
+import { FocusedFieldContext } from '../layout';
 import { AppText, IconButton } from '../ui';
 import { Labelled, useFieldStyles, type FieldWords } from './labelled';
 
@@ -42,6 +53,7 @@ export function TextField({
   label,
   hint,
   error,
+  value,
   onChange,
   content,
   prefix,
@@ -64,6 +76,22 @@ export function TextField({
   const unitVariant = large ? 'title' : 'strong';
   const [selection, setSelection] = useState<TextInputProps['selection']>();
 
+  const box = useRef<View>(null);
+  const setFocusedField = use(FocusedFieldContext);
+  // In a portal, `value` arrives one commit late. Until then TextInput would revert the text and move the caret.
+  const [text, setOptimisticText] = useOptimistic(value);
+
+  function handleChangeText(nextText: string): void {
+    startTransition(() => setOptimisticText(nextText));
+    onChange(nextText);
+  }
+
+  useEffect(() => {
+    if (!focused) return undefined;
+    setFocusedField(box.current);
+    return () => setFocusedField(null);
+  }, [focused, setFocusedField]);
+
   // The selection is controlled for one frame only, so that the user can move the caret afterwards.
   useEffect(() => {
     if (!selection) return;
@@ -74,6 +102,7 @@ export function TextField({
   return (
     <Labelled label={label} hint={hint} error={error}>
       <View
+        ref={box}
         style={[
           field.box,
           focused && field.focused,
@@ -94,18 +123,21 @@ export function TextField({
           placeholderTextColor={colors.soft}
           cursorColor={colors.brand}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS number pads have no return key. This label adds a toolbar button that acts as one.
+          inputAccessoryViewButtonLabel={onNext ? t('common.next') : t('common.done')}
           {...(content && CONTENTS[content])}
           {...(onNext && { ...MOVES_ON, onSubmitEditing: onNext })}
           {...input}
           // react-native-web selects on a timer, which can catch and then replace the first key typed.
           selectTextOnFocus={Platform.OS !== 'web' && input.selectTextOnFocus}
           selection={selection}
-          onChangeText={onChange}
+          value={text}
+          onChangeText={handleChangeText}
           onFocus={(event) => {
             setFocused(true);
             // iOS ignores `selectTextOnFocus` with `autoFocus`, so typed digits would be appended to the value.
-            if (input.selectTextOnFocus && input.value !== '')
-              setSelection({ start: 0, end: input.value.length });
+            if (input.selectTextOnFocus && value !== '') setSelection({ start: 0, end: value.length });
             onFocus?.(event);
           }}
           onBlur={(event) => {

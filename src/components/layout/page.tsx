@@ -1,12 +1,13 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { corner, lift, size, space, themedStyles } from '@/src/theme';
 
 import { Notice } from '../ui';
+import { FormScrollView } from './form-scroll-view';
 import { PageHeader, type PageHeaderProps } from './page-header';
-import { SCROLLING } from './scrolling';
+import { useKeyboardOverlap } from './use-keyboard-overlap';
 
 interface PageProps extends PageHeaderProps {
   children?: ReactNode;
@@ -41,21 +42,25 @@ export function Page({
 }: PageProps): ReactElement {
   const styles = useStyles();
   const banner = useContext(PageBannerContext);
+  const keyboard = useKeyboardOverlap();
   const column = wide ? null : styles.column;
 
   return (
     <SafeAreaView role="main" edges={header.tab ? ABOVE_TAB_BAR : undefined} style={styles.page}>
-      {/* Edge-to-edge Android does not resize for the keyboard, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View
+        testID="page-frame"
+        onLayout={keyboard.onLayout}
+        style={[styles.fill, { paddingBottom: keyboard.overlap }]}
+      >
         <View style={column}>
           <PageHeader {...header} />
           {banner ? <View style={styles.pinned}>{banner}</View> : null}
           {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         </View>
         {scroll ? (
-          <ScrollView {...SCROLLING} style={styles.fill} contentContainerStyle={[styles.content, column]}>
+          <FormScrollView style={styles.fill} contentContainerStyle={[styles.content, column]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
@@ -66,7 +71,7 @@ export function Page({
             {footer ? <View style={styles.bar}>{footer}</View> : null}
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </View>
     </SafeAreaView>
   );
 }

@@ -1,14 +1,25 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { setBaseDirection } from '@/core/format/bidi';
-import { TEXT_ALIGN, themedStyles, useTheme, type Alignment, type TextVariant, type Tone } from '@/src/theme';
+import {
+  MAX_FONT_SCALE,
+  TEXT_ALIGN,
+  themedStyles,
+  useTheme,
+  type Alignment,
+  type TextVariant,
+  type Tone,
+} from '@/src/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: Alignment;
 }
+
+/** Set it to 1 around a view that is captured as an image, which must not depend on the phone's text size. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export function AppText({
   variant = 'body',
@@ -19,11 +30,22 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = use(MaxFontScaleContext);
   const { direction } = useTheme();
   // Android has no `writingDirection` style, so the direction is set in the text itself.
   const content = typeof children === 'string' ? setBaseDirection(children, direction) : children;
   return (
-    <Text {...rest} style={[styles[variant], styles[align], styles[tone], style]}>
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      {...rest}
+      style={[
+        styles[variant],
+        styles[align],
+        styles[tone],
+        style,
+        rest.adjustsFontSizeToFit && styles.fitted,
+      ]}
+    >
       {content}
     </Text>
   );
@@ -43,4 +65,6 @@ const useStyles = themedStyles(({ colors, lettering }) => ({
   start: { textAlign: TEXT_ALIGN.start },
   center: { textAlign: TEXT_ALIGN.center },
   end: { textAlign: TEXT_ALIGN.end },
+  // A fixed line height does not shrink with the font, so in a slightly short frame the font would drop to 4 points.
+  fitted: { lineHeight: undefined },
 }));

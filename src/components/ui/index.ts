@@ -1,5 +1,5 @@
 export { AmountText } from './amount-text';
-export { AppText } from './app-text';
+export { AppText, MaxFontScaleContext } from './app-text';
 export { Avatar } from './avatar';
 export { Badge } from './badge';
 export { Button, ButtonRow, type Action } from './button';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks';
 import { corner, space, useTheme, type Mood } from '@/src/theme';
 
 import { AppText } from './app-text';
@@ -31,10 +32,12 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isError = tone === 'bad';
+  useAnnouncement(isError ? message : null);
   return (
     <View
-      role={tone === 'bad' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon} size={20} tone={tone} />

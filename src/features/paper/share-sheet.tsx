@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { problemOf, refuse } from '@/core/errors';
 import { Sheet } from '@/src/components/feedback';
 import { Row } from '@/src/components/layout';
-import { AppText, Shortcut } from '@/src/components/ui';
+import { AppText, MaxFontScaleContext, Shortcut } from '@/src/components/ui';
 import { usePrint } from '@/src/features/printer/use-print';
 import { problemText, useFormat } from '@/src/i18n';
 
@@ -78,7 +78,9 @@ function OpenShareSheet({ paper, showPrint = true, onClose }: ShareSheetProps): 
         {!isLong(paper) && (
           <View aria-hidden style={styles.unseen}>
             <View ref={picture} collapsable={false} style={styles.picture}>
-              <PaperView paper={paper} />
+              <MaxFontScaleContext value={1}>
+                <PaperView paper={paper} />
+              </MaxFontScaleContext>
             </View>
           </View>
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '@/src/components/layout';
-import { AppText, Icon, Tappable } from '@/src/components/ui';
+import { AppText, Icon, MaxFontScaleContext, Tappable } from '@/src/components/ui';
 import type { Paper } from '@/src/features/paper/paper';
 import { PaperView } from '@/src/features/paper/view/paper-view';
 import { corner, space, themedStyles } from '@/src/theme';
@@ -27,7 +27,9 @@ export function DesignThumbnail({ paper, selected, locked, onPress }: DesignThum
       <View aria-hidden style={[styles.frame, selected && styles.selected]}>
         <View style={styles.window}>
           <View style={styles.full}>
-            <PaperView paper={paper} />
+            <MaxFontScaleContext value={1}>
+              <PaperView paper={paper} />
+            </MaxFontScaleContext>
           </View>
         </View>
       </View>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BlankState } from '@/src/components/feedback';
-import { SCROLLING } from '@/src/components/layout';
+import { FormScrollView } from '@/src/components/layout';
 import { Divider, Notice } from '@/src/components/ui';
 import { corner, size, space, themedStyles } from '@/src/theme';
 
@@ -24,9 +24,7 @@ export function CheckoutPane({ isEmpty, error, footer, children }: CheckoutPaneP
         <BlankState icon="cart-outline" title={t('selling.noItems')} message={t('selling.tapToAdd')} />
       ) : (
         <>
-          <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           <Divider />
           <View style={styles.footer}>
             {error ? <Notice tone="bad" message={error} /> : null}

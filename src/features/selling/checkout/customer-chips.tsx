@@ -7,6 +7,7 @@ import { Column } from '@/src/components/layout';
 import { AppText, Chip, ChipRow } from '@/src/components/ui';
 import { CustomerPicker } from '@/src/features/customers/customer-picker';
 import { recentCustomers } from '@/src/features/customers/recent-customers';
+import { useAnnouncement } from '@/src/hooks';
 import { useFormat } from '@/src/i18n';
 import { useBooks } from '@/src/providers';
 
@@ -71,11 +72,13 @@ function BalanceText({ customer, debt }: { customer: Customer; debt: Decimal }):
   const format = useFormat();
   const sign = signOf(customer.balance);
   const words = { name: customer.name, amount: format.money(unsigned(customer.balance)) };
+  const warning = passesCreditLimit(customer, debt) ? creditWarning(customer, debt, t, format).message : null;
+  useAnnouncement(warning);
 
-  if (passesCreditLimit(customer, debt)) {
+  if (warning) {
     return (
       <AppText role="alert" variant="label" tone="bad">
-        {creditWarning(customer, debt, t, format).message}
+        {warning}
       </AppText>
     );
   }
