@@ -5,3 +5,4 @@ export { default as fr } from './fr.json';
 export { default as hi } from './hi.json';
 export { default as id } from './id.json';
 export { default as pt } from './pt.json';
+export { default as sw } from './sw.json';
