@@ -5,15 +5,20 @@ import type { Instant } from './dates';
 import { refuse } from './errors';
 import { field, listOf, parseInput } from './fields';
 import { LIMITS } from './limits';
+import { FREE_DESIGN } from './premium';
 import { METHODS } from './records';
 
 const method = z.enum(METHODS);
-/** Left out it stays; `null` clears it, which for a switch is off. */
-const flag = z
-  .boolean()
-  .nullable()
-  .transform((value) => value ?? false)
-  .optional();
+
+/** An optional field that is never stored as null: omitted, it is unchanged, and `null` means `defaultValue`. */
+function resetOnNull<T>(schema: z.ZodType<T, T>, defaultValue: T): z.ZodOptional<z.ZodType<T, T | null>> {
+  return schema
+    .nullable()
+    .transform((value): T => value ?? defaultValue)
+    .optional();
+}
+
+const flag = resetOnNull(z.boolean(), false);
 
 function lines<T extends z.ZodType>(line: T): z.ZodType<z.output<T>[], z.input<T>[]> {
   return listOf(line, LIMITS.linesPerDocument, 'too_many_lines').refine(
@@ -41,11 +46,11 @@ export const WRITE_SCHEMAS = {
     country: field.country.nullish(),
     taxIncluded: flag,
     roundTo: field.positiveMoney.nullish(),
-    paymentTermDays: field.termDays.optional(),
+    paymentTermDays: resetOnNull(field.termDays, 0),
     footer: field.note.nullish(),
     reminderMessage: field.note.nullish(),
-    nextDocNumber: field.documentNumber.optional(),
-    designId: field.name.optional(),
+    nextDocNumber: resetOnNull(field.documentNumber, 1),
+    designId: resetOnNull(field.name, FREE_DESIGN),
   }),
   'customer.save': z.object({
     id: field.id,

@@ -14,6 +14,8 @@ export interface Push {
   businessId?: string | null;
   cursor: Cursor | null;
   writes: readonly ParsedWrite[];
+  /** Whether any write has the type `business.save`, even if its `data` does not parse. */
+  hasBusinessSave: boolean;
 }
 
 export interface Pushed {
@@ -85,7 +87,9 @@ async function pushAsFounder(sql: Sql, request: Push): Promise<Pushed | null> {
       return pushed && { ...pushed, results: [...results, ...pushed.results] };
     }
   }
-  return request.businessId ? refuse('other_business') : { results, membership: null };
+  // Without a `business.save`, `businessId` names a business that the author was removed from.
+  if (request.businessId && !request.hasBusinessSave) refuse('other_business');
+  return { results, membership: null };
 }
 
 /** Applies a batch in one transaction. `membership` only picks the lock; it is judged again under it. */

@@ -33,6 +33,7 @@ function readPush(request: Request, caller: Caller): Push & { wantsPage: boolean
     businessId: body.businessId,
     cursor: decodeCursor(body.cursor),
     writes: parseWrites(body, caller.arrivedMs),
+    hasBusinessSave: body.writes.some(({ type }) => type === 'business.save'),
     wantsPage: body.pull ?? false,
   };
 }

@@ -52,6 +52,16 @@ describe('founding a business', () => {
     expect((await user.pullAll()).businesses).toEqual([]);
   });
 
+  test.each([
+    [{ name: '' }, 'required'],
+    [{ timeZone: 'Mars/Olympus' }, 'bad_time_zone'],
+  ])('a first business.save with %o is refused with its own error, %s', async (invalidFields, code) => {
+    const user = await server.signUp();
+    const settings = { ...shopSettings(), ...invalidFields };
+    const reply = await user.push([write('business.save', settings)], { businessId: settings.id });
+    expect(outcomes(reply)).toEqual([code]);
+  });
+
   test('the id of an existing business is refused, even with the write that founded it', async () => {
     const [first, second] = [await server.signUp(), await server.signUp()];
     const founding = write('business.save', shopSettings());
@@ -215,6 +225,20 @@ describe('clocks and edits', () => {
       email: null,
       balance: '0.00',
     });
+  });
+
+  test('null resets a setting that has a default, but never lowers the next number', async () => {
+    const user = await server.openShop();
+    await server.setPremium(user.email);
+    const saveSettings = (fields) =>
+      user.save(write('business.save', { ...shopSettings(), id: user.businessId, ...fields }));
+    await saveSettings({ designId: 'bold', paymentTermDays: 30, nextDocNumber: 500 });
+
+    await saveSettings({ designId: null, paymentTermDays: null, nextDocNumber: null });
+
+    expect((await user.pullAll()).businesses).toMatchObject([
+      { designId: 'classic', paymentTermDays: 0, nextDocNumber: 500 },
+    ]);
   });
 });
 
