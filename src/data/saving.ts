@@ -7,7 +7,7 @@ import { Refusal, problem } from '@/core/errors';
 import { createsFact, parseCommand, type WRITE_SCHEMAS, type Write, type WriteType } from '@/core/writes';
 
 import type { Drafts } from './drafts';
-import type { Slot } from './storage/outbox';
+import type { Queued, Slot } from './storage/outbox';
 import type { StoredBooks } from './storage/stored-books';
 import type { View } from './view';
 
@@ -29,6 +29,8 @@ export interface Sources {
 const REMEMBERED_SAVES = 20;
 /** Writes made in a burst get rising times. A larger step back is the user setting the clock. */
 const LONGEST_BURST_MS = 60_000;
+/** A correction of one of these keeps the refused write's `at`, which sets its order in the ledger. */
+const LEDGER_WRITE_TYPES: readonly WriteType[] = ['sale.create', 'return.create', 'payment.create'];
 
 export class Saving {
   private lastTime = 0;
@@ -42,7 +44,7 @@ export class Saving {
   ) {}
 
   preview(intents: readonly Intent[]): Promise<Changes> {
-    return this.stored.inTurn(() => this.view.plan(this.slotOf(intents).writes));
+    return this.stored.inTurn(() => this.view.plan(this.buildSlot(intents).writes));
   }
 
   save(intents: readonly Intent[], options: SaveOptions): Promise<Changes> {
@@ -67,15 +69,13 @@ export class Saving {
 
   private async store(intents: readonly Intent[], { draft }: SaveOptions): Promise<Changes> {
     const { outbox, replica } = this.stored;
-    const slot = { ...this.slotOf(intents), draft };
+    const slot = { ...this.buildSlot(intents), draft };
     const changes = await this.view.plan(slot.writes);
     const named = [...needsOf(slot.writes).facts].flatMap((id) => {
       const date = replica.archive.dateOf(id);
       return date ? { id, date } : [];
     });
-    const corrected = slot.writes.flatMap(({ type, data }) =>
-      outbox.writesOf(data.id).filter(({ write, refusal }) => refusal && write.type === type),
-    );
+    const corrected = slot.writes.flatMap(({ type, data }) => this.findRefusedWrites(type, data.id));
 
     await outbox.add(named.length > 0 ? { ...slot, named } : slot);
     // The save stands from here on, whatever becomes of the clearing up.
@@ -85,18 +85,32 @@ export class Saving {
     return changes;
   }
 
-  private slotOf(intents: readonly Intent[]): Slot {
+  private findRefusedWrites(type: WriteType, recordId: string): Queued[] {
+    return this.stored.outbox
+      .writesOf(recordId)
+      .filter(({ write, refusal }) => refusal && write.type === type);
+  }
+
+  private buildSlot(intents: readonly Intent[]): Slot {
     const { tempPrefix } = this.stored.head.data;
     let { tempCount } = this.stored.outbox;
+
+    // A corrected document keeps its temporary number, because the customer may already hold it.
+    function getTempNumber(refused: Write | undefined): string {
+      if (refused && 'tempNumber' in refused.data) return refused.data.tempNumber;
+      tempCount += 1;
+      return `${tempPrefix}-${String(tempCount).padStart(4, '0')}`;
+    }
+
     const writes = intents.map(({ type, data }): Write => {
+      const refused = LEDGER_WRITE_TYPES.includes(type)
+        ? this.findRefusedWrites(type, data.id)[0]?.write
+        : undefined;
       const isNumbered = type === 'sale.create' || type === 'return.create';
-      const whole = isNumbered
-        ? { ...data, tempNumber: `${tempPrefix}-${String(++tempCount).padStart(4, '0')}` }
-        : data;
       return {
         id: this.sources.newId(),
-        at: instantAt(this.nextTime()),
-        ...parseCommand({ type, data: whole }),
+        at: refused?.at ?? instantAt(this.nextTime()),
+        ...parseCommand({ type, data: isNumbered ? { ...data, tempNumber: getTempNumber(refused) } : data }),
       };
     });
     return { writes, tempCount };
