@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/core/dates';
 import { write } from '@/test/support/server';
 
 import { expect, test as base, type TestPhone, type TestShop } from './support';
@@ -139,6 +140,50 @@ test('a return that another phone overtook reopens with what can still be return
   await expect.poll(() => totalsOn(shop)).toEqual(['10.00', '15.00', '5.00']);
   await phone.tap('Back');
   await expect(phone.text(/Nothing is waiting/)).toBeVisible();
+});
+
+test('a return that is corrected on a later day keeps its date', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  const sale = await shop.addSale({ lines: [{ name: 'Soap', unitPrice: '5', qty: '2' }] });
+  const phone = await openPhone(shop.owner, { route: `/documents/${sale.id}/return` });
+  await phone.goOffline();
+  await phone.tap('One more: Soap');
+  await phone.tap('One more: Soap');
+  await phone.tap('Return and hand back $10');
+  await expect(phone.page).not.toHaveURL(/return/);
+  await shop.add('return.create', { refDocId: sale.id, lines: [{ index: 0, qty: '1' }] });
+
+  await phone.page.clock.setSystemTime(Date.now() + DAY_MS);
+  await reconnectInBackup(phone);
+  await phone.tap(/Only 1 of Soap/);
+  await phone.tap('Correct it');
+  await phone.tap('Return and hand back $5');
+
+  await expect
+    .poll(async () => (await shop.onServer()).documents.map(({ date }) => date))
+    .toEqual([sale.date, sale.date, sale.date]);
+});
+
+test('correcting a refused customer does not ask for their opening balance again', async ({
+  openShop,
+  openPhone,
+  server,
+}) => {
+  const shop = await openShop({ premium: true });
+  const phone = await openPhone(await shop.hire('cashier', { canVoid: true }));
+  await phone.goOffline();
+  await shop.lapse();
+  await addCustomer(phone, 'Ada Obi');
+  await phone.goOnline();
+  await expect(phone.text('You cannot use this shop now')).toBeVisible();
+  await server.setPremium(shop.owner.email);
+
+  await phone.open('/backup');
+  await phone.tap(/Ada Obi/);
+  await phone.tap('Correct it');
+
+  await expect(phone.field('Name')).toHaveValue('Ada Obi');
+  await expect(phone.field('Opening balance')).toHaveCount(0);
 });
 
 test('signing out keeps unsent work for its owner, and the next user sees none of it', async ({

@@ -127,7 +127,8 @@ function CustomerForm({ customer }: { customer?: Customer }): ReactElement {
           }}
         />
       )}
-      {!customer && maySetBalance && <OpeningBalance form={form} />}
+      {/* A refused customer's opening balance is a separate write, which is still in the outbox. */}
+      {!customer && !corrected && maySetBalance && <OpeningBalance form={form} />}
       {customer ? rarer : <Fold label={t('customers.form.more')}>{rarer}</Fold>}
       {customer && !customer.deleted && (
         <DeleteCustomer customer={customer} onDeleted={() => leave(() => router.dismissTo('/customers'))} />

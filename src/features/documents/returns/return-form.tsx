@@ -46,10 +46,12 @@ export function ReturnForm({ sale, customer }: ReturnFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  const date = useToday();
+  const today = useToday();
   const [newId] = useNewId();
   const corrected = useCorrection('return.create');
   const id = corrected?.id ?? newId;
+  // A correction keeps the day on which the money was handed back.
+  const date = corrected?.date ?? today;
   const { save, problem } = useSave();
   const [picks, setPicks] = useState<ReturnPicks>(() =>
     Object.fromEntries(
