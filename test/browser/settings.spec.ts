@@ -127,6 +127,19 @@ test('saving settings leaves alone what another phone changed meanwhile', async 
     });
 });
 
+test('changing from a currency with no minor unit stops rounding totals to 1', async ({
+  openShop,
+  openPhone,
+}) => {
+  const shop = await openShop({ currency: 'UGX', roundTo: '1' });
+  const phone = await openPhone(shop.owner, { route: '/settings' });
+
+  await choose(phone, 'Currency', 'KES');
+  await phone.tap('Save');
+
+  await expect.poll(() => businessOf(shop)).toMatchObject({ currency: 'KES', roundTo: null });
+});
+
 test('with entries in the books the currency is locked, and the next number only rises', async ({
   openShop,
   openPhone,

@@ -14,6 +14,7 @@ import { useBooks, useBusiness } from '@/src/providers';
 
 import { ContactFields, DocumentLanguageField, PlaceFields, PricingFields } from './shop-fields';
 import { SHOP_RULES, changedSettings, settingsWrite, valuesOf } from './shop-form';
+import { useCurrencyChange } from './use-currency-change';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ function SettingsForm(): ReactElement {
     valuesOf({ ...shown, ...corrected, ...(currencyLocked && { currency }) }),
   );
   const leave = useLeaveGuard(form.dirty);
+  const changeCurrency = useCurrencyChange(form);
 
   async function mayNumberFrom(next: number): Promise<boolean> {
     if (next < business.nextDocNumber) {
@@ -110,6 +112,7 @@ function SettingsForm(): ReactElement {
             kind="currency"
             hint={t('settings.place.currencyHint')}
             {...control}
+            onChange={changeCurrency}
             {...(currencyLocked && { disabled: true, value: currency, hint: t('errors.currency_locked') })}
           />
         )}

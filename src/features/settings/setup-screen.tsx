@@ -16,6 +16,7 @@ import type { Picture } from '@/src/services/pickers';
 import { ContactFields, DocumentLanguageField, PlaceFields, PricingFields } from './shop-fields';
 import { SHOP_RULES, settingsOf } from './shop-form';
 import { countryUsing, likelyPlace, usualRounding } from './shop-region';
+import { useCurrencyChange } from './use-currency-change';
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,15 +35,13 @@ export function SetupScreen(): ReactElement {
     roundTo: usualRounding(place.currency),
     nextDocNumber: 1,
   });
-  const currency = useFormValue(form, 'currency');
   const country = useFormValue(form, 'country') ?? null;
-  const roundTo = useFormValue(form, 'roundTo');
+  const changeCurrency = useCurrencyChange(form);
   const isInvited = Boolean(account?.invitations.length);
 
   function chooseCurrency(chosen: string): void {
-    form.set('currency', chosen);
+    changeCurrency(chosen);
     form.set('country', countryUsing(chosen, country));
-    if (roundTo === usualRounding(currency)) form.set('roundTo', usualRounding(chosen));
   }
 
   const save = form.submit((values) => {
