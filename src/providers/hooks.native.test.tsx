@@ -11,7 +11,7 @@ import { AdSlot, PremiumGate, usePremiumGuard } from '@/src/features/premium';
 import { MarkedRow, SyncChip } from '@/src/features/sync';
 import { OWNER, prepareApp, shopRoutes } from '@/test/native/render-app';
 
-import { useBooks, useBooksState, useDraft, useHistory, useSave, useToday } from '.';
+import { useBooks, useBooksState, useDraft, useHistory, useNewId, useSave, useToday } from '.';
 
 const press = async (name: string) => {
   const button = await screen.findByRole('button', { name });
@@ -188,4 +188,17 @@ test('a screen that crashes loses no draft, and trying again leaves it', async (
   await press('Try again');
   expect(await screen.findByText('Ada')).toBeOnTheScreen();
   logged.mockRestore();
+});
+
+test('form ids sort in creation order, which orders entries that have the same time', async () => {
+  function FormId() {
+    return <Text testID="form-id">{useNewId()[0]}</Text>;
+  }
+  const Forms = () => Array.from({ length: 10 }, (_, index) => <FormId key={index} />);
+  const { render } = await prepareApp();
+
+  render('/', shopRoutes({ index: Forms }));
+
+  const ids = (await screen.findAllByTestId('form-id')).map(({ props }) => props.children);
+  expect(ids).toEqual([...ids].sort());
 });
