@@ -146,7 +146,7 @@ describe('a refused write', () => {
 
   test('holds up nothing, drops out of the figures and stays on show', async () => {
     const { books, id, owed } = await refusedSale();
-    expect([owed(books), (await books.history.salesOn(TODAY)).sold]).toEqual(['100.00', '0.00']);
+    expect([owed(books), (await books.history.getDaySales(TODAY)).sold]).toEqual(['100.00', '0.00']);
     expect(books.store.getState().markOf(id).refusal.message).toBe('Your discount limit is 5%.');
     expect((await books.history.documentList({ limit: 1 })).items).toMatchObject([
       { id, total: '500.00', customerName: 'Ada' },

@@ -152,9 +152,9 @@ export class History {
     return { items: entries.slice(0, limit), more: entries.length > limit };
   }
 
-  async salesOn(day: Day): Promise<DaySales> {
-    const query = { limit: Infinity, range: { from: day, to: day }, where: ({ voided }: Entry) => !voided };
-    const { items } = await this.latest('list', query);
+  /** With a `uid`, only the documents that this member made. */
+  async getDaySales(day: Day, uid: string | null = null): Promise<DaySales> {
+    const items = (await this.listDayEntries(day, uid)).filter(({ voided }) => !voided);
     const sales = items.filter(({ kind }) => kind !== 'credit_note');
     const sold = sumCents(sales, ({ amount }) => amount);
     return {
@@ -198,6 +198,17 @@ export class History {
     const stored = await replica.archive.readRecentMovements(productId, limit);
     const movements = newestFirst(overlaid(stored, changed));
     return { items: movements.slice(0, limit), more: movements.length > limit };
+  }
+
+  private async listDayEntries(day: Day, uid: string | null): Promise<DocumentEntry[]> {
+    const query = { limit: Infinity, range: { from: day, to: day } };
+    if (uid === null) return (await this.latest('list', query)).items;
+    // List entries have no `createdBy`, so this reads the full documents.
+    const { items } = await this.latest('documents', {
+      ...query,
+      where: ({ createdBy }) => createdBy === uid,
+    });
+    return items.map((document) => entryOf(document));
   }
 
   private refusedSales(): Sale[] {

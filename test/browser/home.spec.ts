@@ -1,4 +1,5 @@
 import { shiftDay } from '@/core/dates';
+import { cash, line, sale } from '@/test/support/server-writes';
 
 import { expect, test } from './support';
 import { signIn } from './support/sign-in';
@@ -121,4 +122,17 @@ test('More offers each role its own screens, and tags what needs Premium', async
   await cashier.checkScreen('more-cashier');
   await cashier.open('/settings');
   await expect(cashier.text('You cannot open this')).toBeVisible();
+});
+
+test("a cashier's Home totals only their own sales", async ({ openShop, openPhone }) => {
+  const shop = await openShop({ premium: true });
+  const cashier = await shop.hire('cashier');
+  await shop.addSale({ lines: [{ name: 'Rice', unitPrice: '500' }] });
+  await cashier.save(sale({ date: shop.books.today(), lines: [line('1', '5')], tenders: cash('5') }));
+
+  const phone = await openPhone(cashier);
+
+  await expect(phone.page.getByTestId('recent-documents')).toContainText('$500');
+  await expect(phone.page.getByTestId('sales-today')).toHaveText('$5');
+  await phone.checkScreen('home-cashier-sales');
 });

@@ -7,7 +7,7 @@ import { debtTotals } from '@/core/ledger';
 import { FigureCard, IconButton } from '@/src/components/ui';
 import { joinDetails } from '@/src/features/paper/paper';
 import { useFormat } from '@/src/i18n';
-import { useBooksState, useHistory, useToday } from '@/src/providers';
+import { useBooksState, useHistory, useMe, useToday } from '@/src/providers';
 
 const MASK = '••••';
 const UNKNOWN = '–';
@@ -21,13 +21,20 @@ export function HomeFigures({ hidden, onToggle }: HomeFiguresProps): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { data: sales } = useHistory((history) => history.salesOn(today), [today]);
+  const me = useMe();
+  // The same scope as the day summary that this card opens.
+  const cashierUid = me.role === 'cashier' ? me.uid : null;
+  const { data: sales } = useHistory(
+    (history) => history.getDaySales(today, cashierUid),
+    [today, cashierUid],
+  );
   const customers = useBooksState((state) => state.customers);
   const { owed, debtors, credit } = useMemo(() => debtTotals(customers.all()), [customers]);
   const formatAmount = (amount: Decimal): string => (hidden ? MASK : format.money(amount));
 
   const salesDetails = sales
     ? [
+        cashierUid && t('day.onePerson', { name: me.name ?? me.email }),
         sales.count > 0 ? t('home.sales', { count: sales.count }) : t('home.noSalesToday'),
         sales.returned === NO_MONEY ? null : t('home.returned', { amount: formatAmount(sales.returned) }),
       ]

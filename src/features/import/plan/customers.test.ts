@@ -39,7 +39,7 @@ test.each([
   expect((await shop.bring('customers', file)).questions).toEqual([]);
   await shop.books.sync();
   expect(customersOf(shop)).toEqual(CLEAN);
-  expect(await shop.books.history.salesOn(TODAY)).toMatchObject({ sold: '0.00' });
+  expect(await shop.books.history.getDaySales(TODAY)).toMatchObject({ sold: '0.00' });
 });
 
 test.each([
