@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { formatterFor } from '@/core/format/formatter';
+import { LANGUAGE_CODES } from '@/core/format/languages';
+import { translatorFor } from '@/src/i18n/translator';
 import { importingShop } from '@/test/support/importing';
 
 import { readPastedLine } from './pasted-line';
@@ -84,3 +87,12 @@ test('a list comes in once, with a reason for each line that does not', async ()
   ]);
   expect((await shop.review(request)).toSave).toEqual([]);
 });
+
+test.each(LANGUAGE_CODES)(
+  'each line of the example list in %s parses as a name and an amount',
+  (language) => {
+    const typist = { usualMark: formatterFor({ language }).decimalMark, country: null };
+    const lines = translatorFor(language)('transfer.notebook.listExample').split('\n');
+    for (const line of lines) expect(read(line, typist)).toMatch(/^[^|]+\|\d+\.\d\d$/);
+  },
+);

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 
+import { LANGUAGE_CODES } from '@/core/format/languages';
+
 import { buildReminderMessage } from './reminder-message';
 
 const BANK = { bankName: 'First Bank', accountName: null, accountNumber: '0123' };
@@ -44,4 +46,10 @@ it('ends with the statement link of a customer who has one', () => {
   expect(buildReminderMessage(SHOP, { ...ADA, statementUrl })).toBe(
     `${buildReminderMessage(SHOP, ADA)}\n\nSee your statement:\n${statementUrl}`,
   );
+});
+
+it.each(LANGUAGE_CODES)('fills every placeholder of the default template in %s', (language) => {
+  const message = buildReminderMessage({ ...SHOP, language }, ADA);
+  expect(message).toContain('Ada');
+  expect(message).not.toMatch(/[{}]/);
 });
