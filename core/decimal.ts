@@ -90,8 +90,9 @@ export function unsigned(value: Decimal): Decimal {
 
 /** Orders any two decimals, for `sort`. */
 export function compareDecimals(first: Decimal, second: Decimal): number {
+  if (first === second) return 0;
   // Conversion to a float never reverses an order, so only a tie needs the exact comparison.
   const roughly = Number(first) - Number(second);
-  if (roughly !== 0 || first === second) return roughly;
+  if (roughly !== 0) return roughly;
   return Number(toUnits(first, RATE_DECIMALS) - toUnits(second, RATE_DECIMALS));
 }

@@ -142,3 +142,17 @@ test('a long list on a covered screen draws no more rows, and keeps its place', 
   await expect(phone.button(/^Person 118/)).toBeInViewport();
   expect(await drawn.count()).toBeLessThan(60);
 });
+
+test('scrolling a list of several pages reaches its last row', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  await shop.owner.save(
+    ...Array.from({ length: 400 }, (_, index) => write('customer.save', { name: `Person ${100 + index}` })),
+  );
+  const phone = await openPhone(shop.owner, { route: '/customers' });
+  await phone.text('Person 100').hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 20_000);
+    await expect(phone.text('Person 499')).toBeVisible({ timeout: 300 });
+  }).toPass();
+});

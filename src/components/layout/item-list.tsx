@@ -4,13 +4,15 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { corner, size, space, themedStyles } from '@/src/theme';
 
 import { Divider } from '../ui';
 import { SCROLLING } from './scrolling';
+import { usePagedItems } from './use-paged-items';
 
 interface ItemListProps<T> extends Pick<
   FlashListProps<T>,
@@ -40,12 +42,14 @@ export function ItemList<T>({
   footer,
   empty,
   resetKey,
+  onEndReached,
   ...rest
 }: ItemListProps<T>): ReactElement {
   const styles = useStyles();
   const list = useRef<FlashListRef<T>>(null);
-  const last = items.length - 1;
   const aligned = look === 'spaced' && styles.besideCells;
+  const { pagedItems, hasNextPage, addPage } = usePagedItems(items, resetKey);
+  const lastIndex = pagedItems.length - 1;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -53,16 +57,13 @@ export function ItemList<T>({
 
   const renderCell = useCallback(
     ({ item, index }: ListRenderItemInfo<T>) => {
-      if (look === 'bare') return renderItem(item, index);
-      if (look === 'spaced') return <View style={styles.cell}>{renderItem(item, index)}</View>;
+      // FlashList keeps the indexes of an interrupted transition, and these can be past the end of `data`.
+      if (item === undefined) return null;
       return (
-        <View style={[styles.slice, index === 0 && styles.firstSlice, index === last && styles.lastSlice]}>
-          {index > 0 && <Divider inset />}
-          {renderItem(item, index)}
-        </View>
+        <Cell item={item} index={index} isLast={index === lastIndex} look={look} renderItem={renderItem} />
       );
     },
-    [last, look, renderItem, styles],
+    [lastIndex, look, renderItem],
   );
 
   return (
@@ -70,13 +71,16 @@ export function ItemList<T>({
       {...SCROLLING}
       {...rest}
       ref={list}
-      data={items}
+      data={pagedItems}
+      // FlashList does not render a cell again when only its index changes.
+      extraData={pagedItems}
       keyExtractor={keyOf}
       renderItem={renderCell}
       numColumns={columns}
       // Anchoring would hide a new first row, and jump when a list is sorted again.
       maintainVisibleContentPosition={UNANCHORED}
-      onEndReachedThreshold={1}
+      onEndReached={hasNextPage ? addPage : onEndReached}
+      onEndReachedThreshold={hasNextPage ? NEXT_PAGE_THRESHOLD : 1}
       drawDistance={DRAWN_AHEAD}
       contentContainerStyle={look === 'bare' ? undefined : styles[look]}
       ListHeaderComponent={
@@ -88,6 +92,33 @@ export function ItemList<T>({
   );
 }
 
+interface CellProps<T> extends Pick<ItemListProps<T>, 'look' | 'renderItem'> {
+  item: T;
+  index: number;
+  isLast: boolean;
+}
+
+function CellContent<T>({ item, index, isLast, look, renderItem }: CellProps<T>): ReactElement | null {
+  const styles = useStyles();
+  if (look === 'bare') return renderItem(item, index);
+  if (look === 'spaced') return <View style={styles.cell}>{renderItem(item, index)}</View>;
+  return (
+    <View style={[styles.slice, index === 0 && styles.firstSlice, isLast && styles.lastSlice]}>
+      {index > 0 && <Divider inset />}
+      {renderItem(item, index)}
+    </View>
+  );
+}
+
+/** Compares `item` by its fields, because each history query returns new objects for unchanged records. */
+const Cell = memo(
+  CellContent,
+  ({ item: previousItem, ...previous }, { item, ...next }) =>
+    shallow(previous, next) && shallow(previousItem, item),
+) as typeof CellContent;
+
+/** In list heights from the end. It is far enough that a fast fling does not stop at the end of a page. */
+const NEXT_PAGE_THRESHOLD = 5;
 const UNANCHORED = { disabled: true };
 /** Every search redraws these unseen rows too. */
 const DRAWN_AHEAD = 150;

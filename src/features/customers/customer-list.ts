@@ -2,6 +2,7 @@ import { compareText } from '@/core/dates';
 import { compareDecimals, signOf } from '@/core/decimal';
 import { isListed } from '@/core/ledger';
 import type { Customer } from '@/core/records';
+import { createIncrementalSort } from '@/src/data/incremental-sort';
 import { foldText } from '@/src/hooks/search';
 
 export function isOverLimit({ balance, creditLimit }: Customer): boolean {
@@ -26,11 +27,12 @@ export function usefulFilters(customers: readonly Customer[], chosen: CustomerFi
   );
 }
 
-/** The largest debt first, and equal balances by name. */
-export function customersByBalance(customers: readonly Customer[], filter: CustomerFilter): Customer[] {
-  return customers
-    .filter(FILTERS[filter])
-    .map((customer) => ({ customer, name: foldText(customer.name) }))
-    .sort((a, b) => compareDecimals(b.customer.balance, a.customer.balance) || compareText(a.name, b.name))
-    .map(({ customer }) => customer);
+const sortByBalance = createIncrementalSort(
+  ({ balance, name }: Customer) => ({ balance, name: foldText(name) }),
+  (first, second) => compareDecimals(second.balance, first.balance) || compareText(first.name, second.name),
+);
+
+/** Returns the customers that match `filter`, sorted by descending balance and then by name. */
+export function listCustomersByBalance(customers: readonly Customer[], filter: CustomerFilter): Customer[] {
+  return sortByBalance(customers).filter(FILTERS[filter]);
 }

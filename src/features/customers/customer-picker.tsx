@@ -9,7 +9,7 @@ import { useBooksState } from '@/src/providers';
 import { AddCustomerRows } from './add-customer-rows';
 import { useCustomerRow } from './customer-row';
 import { customerSearchText } from './customer-search';
-import { byRecency } from './recent-customers';
+import { sortByRecency } from './recent-customers';
 
 interface CustomerPickerProps {
   /** May be left out by a caller that mounts the picker only while it is open. */
@@ -40,7 +40,7 @@ function OpenPicker({
   const { t } = useTranslation();
   const rowOf = useCustomerRow();
   const table = useBooksState((state) => state.customers);
-  const customers = useMemo(() => byRecency(table.all().filter(({ deleted }) => !deleted)), [table]);
+  const customers = useMemo(() => sortByRecency(table.all()).filter(({ deleted }) => !deleted), [table]);
 
   const header = (query: string): ReactElement => (
     <>

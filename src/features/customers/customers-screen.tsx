@@ -16,7 +16,7 @@ import { useFormat } from '@/src/i18n';
 import { useBooksState } from '@/src/providers';
 
 import { AddManyRows } from './add-many-rows';
-import { customersByBalance, isOverLimit, usefulFilters, type CustomerFilter } from './customer-list';
+import { isOverLimit, listCustomersByBalance, usefulFilters, type CustomerFilter } from './customer-list';
 import { useCustomerRow } from './customer-row';
 import { customerSearchText } from './customer-search';
 
@@ -57,7 +57,7 @@ function CustomerList({ all }: { all: readonly Customer[] }): ReactElement {
 
   const totals = useMemo(() => debtTotals(all), [all]);
   const filters = useMemo(() => usefulFilters(all, filter), [all, filter]);
-  const sorted = useMemo(() => customersByBalance(all, filter), [all, filter]);
+  const sorted = useMemo(() => listCustomersByBalance(all, filter), [all, filter]);
   const { matches } = useSearch(sorted, query, customerSearchText);
 
   const renderItem = useCallback(

@@ -6,11 +6,11 @@ import type { Customer } from '@/core/records';
 import { matcherFor } from '@/src/hooks/search';
 
 import { candidatesOf, importWrite, isImportable } from './contact-import';
-import { customersByBalance, usefulFilters } from './customer-list';
+import { listCustomersByBalance, usefulFilters } from './customer-list';
 import { customerSearchText, detailsFromQuery } from './customer-search';
 import { customerEdit, detailsOfContact } from './customer-writes';
 import { twinFinder } from './directory';
-import { byRecency, recentCustomers } from './recent-customers';
+import { sortByRecency, recentCustomers } from './recent-customers';
 
 const BLANK = {
   phone: null,
@@ -39,7 +39,7 @@ describe('recent customers', () => {
   it('are the head of the full order', () => {
     const agrees = fc.property(fc.array(fc.nat(50)), fc.nat(8), (times, count) => {
       const all = times.map((time, index) => customer(String(index), { createdAt: instantAt(time) }));
-      expect(recentCustomers(all, count)).toEqual(byRecency(all).slice(0, count));
+      expect(recentCustomers(all, count)).toEqual(sortByRecency(all).slice(0, count));
     });
     fc.assert(agrees, { seed: 1 });
   });
@@ -55,7 +55,7 @@ describe('the list', () => {
   ];
 
   it('sorts by balance as a number, then by name', () => {
-    expect(namesOf(customersByBalance(all, 'all'))).toEqual(['Ten', 'Nine', 'Émile', 'zed']);
+    expect(namesOf(listCustomersByBalance(all, 'all'))).toEqual(['Ten', 'Nine', 'Émile', 'zed']);
   });
 
   it('offers the filters that show somebody, and the one in use', () => {

@@ -1,5 +1,6 @@
 import { compareText } from '@/core/dates';
 import type { Customer } from '@/core/records';
+import { createIncrementalSort } from '@/src/data/incremental-sort';
 
 const DATE_AND_SPACE = 'YYYY-MM-DD '.length;
 
@@ -22,10 +23,5 @@ export function recentCustomers(all: readonly Customer[], count: number): Custom
   return best.map(({ customer }) => customer);
 }
 
-/** All of them in that same order. */
-export function byRecency(customers: readonly Customer[]): Customer[] {
-  return customers
-    .map((customer) => ({ seen: lastSeen(customer), customer }))
-    .sort((first, second) => compareText(second.seen, first.seen))
-    .map(({ customer }) => customer);
-}
+/** Sorts every customer, deleted ones included, in the order of `recentCustomers`. */
+export const sortByRecency = createIncrementalSort(lastSeen, (first, second) => compareText(second, first));

@@ -2,27 +2,27 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Day } from '@/core/dates';
 import { negated } from '@/core/decimal';
 import type { DocumentEntry } from '@/core/entries';
 import { joinDetails } from '@/src/features/paper/paper';
 import { MarkedRow, useMark } from '@/src/features/sync';
 import { useFormat } from '@/src/i18n';
-import { useBooks } from '@/src/providers';
 
 import { STATUS_MOODS, daysOverdue, isRefusedSale } from './document-state';
 import { documentRoute } from './routes';
 
 interface DocumentRowProps {
   entry: DocumentEntry;
+  today: Day;
   /** For a list that already names the day. Otherwise only today's rows give the time. */
   underItsDay?: boolean;
   hideAmount?: boolean;
 }
 
-export function DocumentRow({ entry, underItsDay, hideAmount }: DocumentRowProps): ReactElement {
+export function DocumentRow({ entry, today, underItsDay, hideAmount }: DocumentRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useBooks().today();
   const isRefused = isRefusedSale(useMark(entry.id));
   const { kind, status, total, currency } = entry;
   const when =

@@ -6,7 +6,7 @@ import { FailedState } from '@/src/components/feedback';
 import { Column } from '@/src/components/layout';
 import { AppText, RowGroup, SectionHeading } from '@/src/components/ui';
 import { DocumentRow } from '@/src/features/documents/document-row';
-import { useHistory } from '@/src/providers';
+import { useHistory, useToday } from '@/src/providers';
 
 const SHOWN = 5;
 
@@ -16,6 +16,7 @@ interface RecentDocumentsProps {
 
 export function RecentDocuments({ hideAmounts }: RecentDocumentsProps): ReactElement | null {
   const { t } = useTranslation();
+  const today = useToday();
   const { data, error, retry } = useHistory((history) => history.documentList({ limit: SHOWN }), []);
   if (error) return <FailedState error={error} onRetry={retry} />;
   if (!data) return null;
@@ -32,7 +33,7 @@ export function RecentDocuments({ hideAmounts }: RecentDocumentsProps): ReactEle
       ) : (
         <RowGroup testID="recent-documents">
           {data.items.map((entry) => (
-            <DocumentRow key={entry.id} entry={entry} hideAmount={hideAmounts} />
+            <DocumentRow key={entry.id} entry={entry} today={today} hideAmount={hideAmounts} />
           ))}
         </RowGroup>
       )}

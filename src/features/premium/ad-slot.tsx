@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Tappable } from '@/src/components/ui';
@@ -8,7 +8,7 @@ import { useUpgradeAction } from './upgrade-prompt';
 import { usePremium } from './use-premium';
 
 /** The room that an ad would take. It belongs on list screens only, never on a document or a print screen. */
-export function AdSlot(): ReactElement | null {
+export const AdSlot = memo(function AdSlot(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { onPress } = useUpgradeAction();
@@ -23,7 +23,7 @@ export function AdSlot(): ReactElement | null {
       </AppText>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   slot: {

@@ -12,10 +12,11 @@ import { useBooks, useBusiness, useDraft } from '@/src/providers';
 
 import { reopenedCart } from './cart/reopen';
 import { SaleForm } from './sale-form';
+import type { TileOrder } from './tiles/tile-order';
 
 interface CorrectionProps {
   writeId: string;
-  order: ReadonlySet<string>;
+  order: TileOrder;
 }
 
 /** A refused sale, reopened in a draft of its own, so that the sale being served is left alone. */

@@ -10,10 +10,11 @@ import { emptyCart } from './cart/cart';
 import { serve, type Counter, type ParkedSale } from './cart/counter';
 import { ParkedSheet } from './parked-sheet';
 import { SaleForm } from './sale-form';
+import type { TileOrder } from './tiles/tile-order';
 
 interface CounterSaleProps {
   start: Counter;
-  order: ReadonlySet<string>;
+  order: TileOrder;
   /** Of the first sale only. */
   customerId?: string;
 }

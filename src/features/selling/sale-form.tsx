@@ -10,6 +10,7 @@ import type { Cart, ChangeCart } from './cart/cart';
 import { Checkout } from './checkout/checkout';
 import { CheckoutFooter } from './checkout/checkout-footer';
 import { CheckoutPane } from './checkout/checkout-pane';
+import type { TileOrder } from './tiles/tile-order';
 import { TilePane } from './tiles/tile-pane';
 import { useBill, useBuyer } from './use-bill';
 import { useSaveSale } from './use-save-sale';
@@ -20,7 +21,7 @@ interface SaleFormProps {
   draftName: string;
   cart: Cart;
   change: ChangeCart;
-  order: ReadonlySet<string>;
+  order: TileOrder;
   /** Rendered at the top of the checkout. When set, the checkout starts open. */
   notice?: ReactElement;
   onPark?: () => unknown;

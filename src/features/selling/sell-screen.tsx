@@ -8,7 +8,7 @@ import { useBooks } from '@/src/providers';
 import { FIRST_COUNTER, openCounter, type Counter } from './cart/counter';
 import { Correction } from './correction';
 import { CounterSale } from './counter-sale';
-import { bestSellers, tileOrder } from './tiles/tile-order';
+import { bestSellers, createTileOrder, type TileOrder } from './tiles/tile-order';
 
 type SellParams = { customerId?: string; correct?: string };
 
@@ -20,14 +20,14 @@ export function SellScreen(): ReactElement {
 function Opening({ customerId, correct }: SellParams): ReactElement {
   const { t } = useTranslation();
   const books = useBooks();
-  const [opened, setOpened] = useState<{ counter: Counter; order: ReadonlySet<string> } | null>(null);
+  const [opened, setOpened] = useState<{ counter: Counter; order: TileOrder } | null>(null);
 
   useEffect(() => {
     // Neither may keep a shop from selling.
     const counter = openCounter(books, customerId).catch(() => FIRST_COUNTER);
     const ranking = bestSellers(books).catch(() => []);
     void Promise.all([counter, ranking]).then(([counter, ids]) =>
-      setOpened({ counter, order: tileOrder(books.store.getState().products, ids) }),
+      setOpened({ counter, order: createTileOrder(books.store.getState().products, ids) }),
     );
   }, [books, customerId]);
 

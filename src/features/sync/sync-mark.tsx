@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, IconButton, ListRow, Notice, type ListRowProps } from '@/src/components/ui';
 import type { Mark } from '@/src/data/state';
-import { useProblemText } from '@/src/i18n';
+import { problemText } from '@/src/i18n';
 import { useBooksState } from '@/src/providers';
 
 interface MarkProps {
@@ -34,12 +34,11 @@ export function SyncBadge({ recordId }: MarkProps): ReactElement | null {
 /** A list's row for a record. A refused one gives its reason in place of its subtitle. */
 export function MarkedRow({ recordId, ...row }: MarkProps & ListRowProps): ReactElement {
   const { t } = useTranslation();
-  const problemText = useProblemText();
   const mark = useMark(recordId);
   if (!mark) return <ListRow {...row} />;
 
   const refused = mark !== 'pending' && {
-    subtitle: problemText(mark.refusal),
+    subtitle: problemText(mark.refusal, t),
     action: (
       <IconButton icon="cloud-alert-outline" tone="bad" label={t('sync.review')} onPress={openBackup} />
     ),
@@ -56,14 +55,13 @@ export function MarkedRow({ recordId, ...row }: MarkProps & ListRowProps): React
 /** For the top of a record's own screen. */
 export function SyncNotice({ recordId }: MarkProps): ReactElement | null {
   const { t } = useTranslation();
-  const problemText = useProblemText();
   const mark = useMark(recordId);
   if (!mark || mark === 'pending') return <SyncBadge recordId={recordId} />;
   return (
     <Notice
       tone="bad"
       title={t('common.refused')}
-      message={problemText(mark.refusal)}
+      message={problemText(mark.refusal, t)}
       action={{ label: t('sync.review'), onPress: openBackup }}
     />
   );

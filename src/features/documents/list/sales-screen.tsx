@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Day } from '@/core/dates';
@@ -8,7 +8,7 @@ import { BlankState, FailedState, LoadingState } from '@/src/components/feedback
 import { ItemList, Page } from '@/src/components/layout';
 import { Button, Notice } from '@/src/components/ui';
 import { AdSlot } from '@/src/features/premium';
-import { useBooksState } from '@/src/providers';
+import { useBooksState, useToday } from '@/src/providers';
 
 import { DocumentRow } from '../document-row';
 import { DayHeading } from './day-heading';
@@ -20,17 +20,26 @@ type Item = Day | DocumentEntry;
 
 const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id);
 const kindOf = (item: Item): string => typeof item;
-const renderItem = (item: Item): ReactElement =>
-  typeof item === 'string' ? <DayHeading day={item} /> : <DocumentRow underItsDay entry={item} />;
 
 export function SalesScreen(): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const [choice, setChoice] = useState(EVERY_SALE);
   const { data, loading, error, retry, question, loadMore } = useSales(choice, choice.period.range);
   const isArriving = useBooksState(({ sync }) => sync.progress !== null);
   const items = useMemo(() => insertDayHeadings(data?.items ?? []), [data]);
   const isFiltered =
     choice.search !== '' || choice.type || choice.status || choice.period.preset !== 'allTime';
+
+  const renderItem = useCallback(
+    (item: Item) =>
+      typeof item === 'string' ? (
+        <DayHeading day={item} />
+      ) : (
+        <DocumentRow underItsDay entry={item} today={today} />
+      ),
+    [today],
+  );
 
   function emptyState(): ReactElement {
     if (error) return <FailedState error={error} onRetry={retry} />;

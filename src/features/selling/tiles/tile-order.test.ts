@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { bestSellers, inTileOrder, rankProducts, tileOrder } from './tile-order';
+import { applyTileOrder, bestSellers, createTileOrder, rankProducts } from './tile-order';
 
 const sale = (ids, more = {}) => ({
   type: 'receipt',
@@ -34,21 +34,26 @@ it("opens on yesterday's ranking without waiting for history, and reads none for
   expect(latest).toHaveBeenCalledOnce();
 });
 
-it('puts best sellers first and the rest by name, also after a renaming', () => {
-  const others = [product('Éclair'), product('yam'), product('gone', { deleted: true })];
-  expect([...tileOrder(tableOf(product('fish'), ...others), ['gone', 'yam'])]).toEqual([
-    'yam',
-    'Éclair',
-    'fish',
-  ]);
-  expect([...tileOrder(tableOf(product('fish', { name: 'cod' }), ...others), [])]).toEqual([
-    'fish',
-    'Éclair',
-    'yam',
-  ]);
+it('puts best sellers first and the rest by name, without deleted products', () => {
+  const table = tableOf(
+    product('fish'),
+    product('Éclair'),
+    product('yam'),
+    product('gone', { deleted: true }),
+  );
+  const { tiles } = createTileOrder(table, ['gone', 'yam']);
+  expect(tiles.map(({ id }) => id)).toEqual(['yam', 'Éclair', 'fish']);
 });
 
 it('moves no tile when products are added or deleted meanwhile', () => {
+  const order = createTileOrder(tableOf(product('rice'), product('yam')), []);
   const table = tableOf(product('apple'), product('rice', { deleted: true }), product('yam'));
-  expect(inTileOrder(table, new Set(['rice', 'yam'])).map(({ id }) => id)).toEqual(['rice', 'yam', 'apple']);
+  expect(applyTileOrder(table, order).map(({ id }) => id)).toEqual(['rice', 'yam', 'apple']);
+});
+
+it('shows a renamed product at its original index', () => {
+  const yam = product('yam');
+  const order = createTileOrder(tableOf(product('rice'), yam), []);
+  const table = tableOf(product('rice', { name: 'zobo' }), yam);
+  expect(applyTileOrder(table, order).map(({ name }) => name)).toEqual(['zobo', 'yam']);
 });

@@ -2,6 +2,7 @@ import { isSale } from '@/core/collections';
 import { compareText, type Day } from '@/core/dates';
 import type { Document, Product } from '@/core/records';
 import type { Books } from '@/src/data/books';
+import { listChangedRecords } from '@/src/data/incremental-sort';
 import type { Table } from '@/src/data/state';
 import { listProductsByName } from '@/src/features/products/product-list';
 
@@ -44,14 +45,32 @@ export async function bestSellers(books: Books): Promise<string[]> {
   return stored.productIds;
 }
 
-/** The ids of what is on sale: the best sellers, then the rest by name. */
-export function tileOrder(products: Table<Product>, bestSellerIds: readonly string[]): Set<string> {
-  const ids = bestSellerIds.concat(listProductsByName(products).map(({ id }) => id));
-  return new Set(ids.filter((id) => products.get(id)?.deleted === false));
+/** The order of the tiles when the screen opened. */
+export interface TileOrder {
+  tiles: readonly Product[];
+  /** The table's records at that time. */
+  records: readonly Product[];
 }
 
-/** Today's records in an order fixed earlier. New products go last and deleted ones stay, so no tile moves. */
-export function inTileOrder(products: Table<Product>, order: ReadonlySet<string>): Product[] {
-  const newcomers = products.all().filter(({ id, deleted }) => !deleted && !order.has(id));
-  return [...order].flatMap((id) => products.get(id) ?? []).concat(newcomers);
+/** Orders the products that are not deleted: the best sellers, then the rest by name. */
+export function createTileOrder(products: Table<Product>, bestSellerIds: readonly string[]): TileOrder {
+  const ranked = new Set(
+    bestSellerIds.flatMap((id) => products.get(id) ?? []).filter(({ deleted }) => !deleted),
+  );
+  const unranked = listProductsByName(products).filter((product) => !ranked.has(product));
+  return { tiles: [...ranked].concat(unranked), records: products.all() };
+}
+
+/** Returns the current records in `order`. New products go last and deleted ones stay, so no tile moves. */
+export function applyTileOrder(products: Table<Product>, order: TileOrder): readonly Product[] {
+  const changed = listChangedRecords(products.all(), order.records);
+  if (changed.length === 0) return order.tiles;
+
+  const unplacedById = new Map(changed.map((product) => [product.id, product]));
+  const tiles = order.tiles.map((tile) => {
+    const replacement = unplacedById.get(tile.id);
+    if (replacement) unplacedById.delete(tile.id);
+    return replacement ?? tile;
+  });
+  return tiles.concat([...unplacedById.values()].filter(({ deleted }) => !deleted));
 }

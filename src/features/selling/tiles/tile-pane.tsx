@@ -37,13 +37,13 @@ import { NewLineSheet, type NewLine } from '../lines/new-line-sheet';
 import { ManualLineList } from './manual-line-list';
 import { ProductTile } from './product-tile';
 import { SaleScanner } from './sale-scanner';
-import { inTileOrder } from './tile-order';
+import { applyTileOrder, type TileOrder } from './tile-order';
 
 interface TilePaneProps {
   cart: Cart;
   bill: Bill;
   change: ChangeCart;
-  order: ReadonlySet<string>;
+  order: TileOrder;
 }
 
 const keyOf = ({ id }: Product): string => id;
@@ -63,7 +63,7 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
   const query = typed.trim();
   // A search looks through every category.
   const filter = query ? null : categoryId;
-  const products = useMemo(() => inTileOrder(table, order), [table, order]);
+  const products = useMemo(() => applyTileOrder(table, order), [table, order]);
   const shown = useMemo(
     () => (filter ? products.filter((product) => product.categoryId === filter) : products),
     [products, filter],
