@@ -91,7 +91,7 @@ export async function openBooks(settings: BooksSettings): Promise<Books> {
     waitingWrites: () => outbox.pending().flatMap(({ write, stage }) => (stage === 'accepted' ? [] : write)),
     retry: (ids) =>
       ifRefused(ids, (items) => outbox.setRefusals(new Map(items.map(({ write }) => [write.id, null])))),
-    discard: (ids) => ifRefused(ids, (items) => outbox.discard(items)),
+    discard: (ids) => ifRefused(ids, (items) => outbox.discard(items)).then(() => saving.clearRecentSaves()),
     sync: () => loop.run(),
     close: async () => {
       loop.stop();

@@ -69,3 +69,13 @@ test('a payment settles the invoice that it names after that invoice is correcte
 
   expect(await books.history.fact(docId)).toMatchObject({ status: 'paid' });
 });
+
+test('a discarded fact that is saved again unchanged is queued again', async () => {
+  const { books, sale, saveRefused } = await openShop();
+  await saveRefused([sale]);
+  await books.discard(books.store.getState().refused.map(({ write }) => write.id));
+
+  await books.save([sale]);
+
+  expect(books.store.getState().waiting).toBe(1);
+});

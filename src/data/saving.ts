@@ -67,6 +67,11 @@ export class Saving {
     return result;
   }
 
+  /** Call after a discard. An import derives its ids, so repeating it would otherwise pass for a double tap. */
+  clearRecentSaves(): void {
+    this.recent = [];
+  }
+
   private async store(intents: readonly Intent[], { draft }: SaveOptions): Promise<Changes> {
     const { outbox, replica } = this.stored;
     const slot = { ...this.buildSlot(intents), draft };
