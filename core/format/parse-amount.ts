@@ -82,8 +82,8 @@ function findMark(body: string, kind: AmountKind, usualMark?: DecimalMark): stri
     // Money has no third decimal, so this is thousands, unless the typist's own decimal mark suggests a slip.
     return last === usualMark ? problem('too_many_decimals', { limit: MONEY_DECIMALS }) : null;
   }
-  if (!usualMark) return problem('ambiguous_number', { text: body });
-  return last === usualMark ? last : null;
+  // A keypad may offer only the other separator, so `1.250` can mean 1.25 in a locale with a decimal comma.
+  return last === usualMark ? last : problem('ambiguous_number', { text: body });
 }
 
 /**
