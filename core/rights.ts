@@ -43,12 +43,30 @@ export function seesCosts(role: Role): boolean {
   return role !== 'cashier';
 }
 
-/** The part of some changes that a member's phone may hold. Of the staff list, staff get only themselves. */
+/** A manager needs colleagues' names for the day summary. These values replace what only the owner may read. */
+export const REDACTED_MEMBER_FIELDS = {
+  email: '',
+  maxDiscountPct: '0',
+  canVoid: false,
+} satisfies Partial<Member>;
+
+/** Staff receive their own record. A manager also receives a redacted one for everyone else who has joined. */
+function filterMembersForStaff(
+  members: readonly Member[],
+  { role, uid }: Pick<Member, 'role' | 'uid'>,
+): Member[] {
+  return members.flatMap((member) => {
+    if (member.uid === uid) return member;
+    return role === 'manager' && member.uid !== null ? { ...member, ...REDACTED_MEMBER_FIELDS } : [];
+  });
+}
+
+/** The part of `changes` that a member's phone may hold. */
 export function visibleChanges(changes: Changes, { role, uid }: Pick<Member, 'role' | 'uid'>): Changes {
   if (role === 'owner') return changes;
   const visible = { ...changes };
   for (const collection of HIDDEN[role]) delete visible[collection];
-  visible.members &&= visible.members.filter((member) => member.uid === uid);
+  visible.members &&= filterMembersForStaff(visible.members, { role, uid });
   if (seesCosts(role)) return visible;
   visible.products &&= visible.products.map(({ cost, ...product }) => product);
   visible.documents &&= visible.documents.map(

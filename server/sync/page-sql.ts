@@ -1,7 +1,7 @@
 /** One statement, and so one snapshot, finds where a page ends in each lane and spells its records. */
 import { HISTORY_COLLECTIONS, type Collection } from '@/core/collections';
 import type { Member, Role } from '@/core/records';
-import { seesCosts, visibleCollections } from '@/core/rights';
+import { REDACTED_MEMBER_FIELDS, seesCosts, visibleCollections } from '@/core/rights';
 
 import { hasCommitSql, headSql, type Commit } from '../books/commit';
 import type { Writer } from '../books/locked-books';
@@ -48,21 +48,34 @@ function rowsOf(table: string, ...conditions: string[]): string {
   return `FROM ${table} t WHERE ${[`t.business_id = ${BUSINESS}`, 't.version > 0', ...conditions].join(' AND ')}`;
 }
 
-function sourcesFor(role: Role): Source[] {
-  const own = `t.uid = ${UID}`;
+const IS_OWN_ROW = `t.uid = ${UID}`;
+
+/** The SQL equivalent of the member filter in `visibleChanges`. */
+function selectMembers(role: Role): Pick<Source, 'rows' | 'json'> {
+  const json = recordJson('members');
+  if (role === 'owner') return { rows: rowsOf('members'), json };
+  if (role === 'cashier') return { rows: rowsOf('members', IS_OWN_ROW), json };
+  const redactedJson = `(${json}::jsonb || '${JSON.stringify(REDACTED_MEMBER_FIELDS)}')::text`;
+  return {
+    rows: rowsOf('members', 't.uid IS NOT NULL'),
+    json: `CASE WHEN ${IS_OWN_ROW} THEN ${json} ELSE ${redactedJson} END`,
+  };
+}
+
+function listSources(role: Role): Source[] {
   const collections = visibleCollections(role)
     .filter((collection) => collection !== 'businesses')
     .map((collection) => ({
       column: collection,
-      rows:
-        collection === 'members' && role !== 'owner' ? rowsOf('members', own) : rowsOf(tableOf(collection)),
-      json: recordJson(collection, seesCosts(role)),
+      ...(collection === 'members'
+        ? selectMembers(role)
+        : { rows: rowsOf(tableOf(collection)), json: recordJson(collection, seesCosts(role)) }),
       size: 't.size',
       history: HISTORY_COLLECTIONS.some((each) => each === collection),
     }));
   const receipts = {
     column: 'included',
-    rows: rowsOf('write_receipts', own, `t.device_id = ${DEVICE}`),
+    rows: rowsOf('write_receipts', IS_OWN_ROW, `t.device_id = ${DEVICE}`),
     json: `concat('"', t.id, '"')`,
     size: String(RECEIPT_BYTES),
     history: false,
@@ -106,7 +119,7 @@ function itemsOf(source: Source): string {
 }
 
 function pageSql(role: Role): string {
-  const sources = sourcesFor(role);
+  const sources = listSources(role);
   const history = sources.filter((source) => source.history);
   const olderHasTurn = `${OLDER} > 0 AND NOT live.more AND live.history = 0`;
   return `SELECT ${recordJson('businesses')} AS business, t.version AS "businessVersion",

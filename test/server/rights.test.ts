@@ -141,7 +141,9 @@ describe.each<Plan>(['free', 'premium', 'lapsed'])('on %s', (plan) => {
     const received = COLLECTIONS.filter((collection) => books[collection].length > 0);
     expect(received).toEqual(COLLECTIONS.filter((collection) => READERS[collection].includes(caller)));
     expect(/"61\.37"|"cost"|"unitCost"/.test(JSON.stringify(books))).toBe(CATALOG.includes(caller));
-    expect(books.members.some(({ uid }) => uid !== user.session.uid)).toBe(caller === 'owner');
+    const colleagues = books.members.filter(({ uid }) => uid !== user.session.uid);
+    expect(colleagues.length > 0).toBe(CATALOG.includes(caller));
+    expect(colleagues.some(({ email, canVoid }) => email !== '' || canVoid)).toBe(caller === 'owner');
   });
 });
 

@@ -72,9 +72,9 @@ describe('people', () => {
     expect(await buildDaySummary(cashier, TODAY, ownerUid)).toMatchObject({ net: '7.00', sales: '7.00' });
   });
 
-  test('a manager, whose phone has no staff list, sees colleagues by number', async () => {
+  test('a manager sees colleagues by name', async () => {
     const { hireStaff } = await openShopWithCashier();
-    expect(await buildMessage(await hireStaff('manager', 'Musa'))).toContain('Staff member 1: ₦7');
+    expect(await buildMessage(await hireStaff('manager', 'Musa'))).toContain('Chidi: ₦7');
   });
 });
 

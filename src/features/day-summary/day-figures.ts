@@ -10,11 +10,11 @@ import type { DaySummary } from './build-day-summary';
 
 export interface StaffDirectory {
   ownerUid: string;
-  /** Removed members included. A manager's or cashier's phone holds only its own record. */
+  /** Removed members included. A cashier's phone holds only its own record, and a manager's no colleague's email. */
   members: readonly Member[];
 }
 
-/** Null for a member whose record this phone does not hold. */
+/** Null if this phone holds neither a name nor an email for `uid`. */
 export function findPersonName(
   { ownerUid, members }: StaffDirectory,
   uid: string,
@@ -24,7 +24,7 @@ export function findPersonName(
   const records = members.filter((member) => member.uid === uid);
   const member = records.find(({ deleted }) => !deleted) ?? records[0];
   if (member?.name) return member.name;
-  return uid === ownerUid ? t('common.role.owner') : (member?.email ?? null);
+  return uid === ownerUid ? t('common.role.owner') : member?.email || null;
 }
 
 /** One line of a breakdown. */
