@@ -39,6 +39,20 @@ test('offline, USD 300 plus EUR 100 at 1.10 is 410', async ({ openShop, openPhon
   await phone.checkScreen('reports-offline');
 });
 
+test("tapping a bar shows that day's sales", async ({ openShop, openPhone }) => {
+  const shop = await openShop({ premium: true });
+  await shop.addSale({ lines: [{ unitPrice: '75' }], date: shiftDay(shop.books.today(), -6) });
+  await shop.addSale({ lines: [{ unitPrice: '90' }] });
+  const phone = await openPhone(shop.owner, { route: '/reports' });
+
+  // The chart's touch overlay covers its bars.
+  await phone.page
+    .getByTestId(/^bar-chart-bar/)
+    .first()
+    .tap({ force: true });
+  await expect(phone.button(/\$75 1 sale$/)).toBeVisible();
+});
+
 test('choosing a longer period brings in an older sale', async ({ openShop, openPhone }) => {
   const shop = await openShop({ premium: true });
   await shop.addSale({ lines: [{ unitPrice: '75' }], date: shiftDay(shop.books.today(), -20) });

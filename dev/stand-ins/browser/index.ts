@@ -67,6 +67,9 @@ function chooseContact(contacts: PhoneContact[]): Promise<PhoneContact | null> {
 export function createBrowserServices(): Services {
   const serverUrl = findServer();
   const storage = createBrowserStorage();
+  // Disables double-tap zoom, as in a native app. With the default value, Chromium also logs an error when the
+  // chart library calls `preventDefault` on a touch.
+  document.documentElement.style.touchAction = 'manipulation';
 
   const state: DevWindow = {
     ...initialOutsideState(),
