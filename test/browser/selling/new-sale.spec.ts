@@ -261,6 +261,17 @@ test('a wide screen has the checkout beside the tiles', async ({ openShop, openP
   expect(await salesOnServer(shop)).toMatchObject([{ tenders: [{ method: 'card', amount: '200.00' }] }]);
 });
 
+test('a wide screen sells on credit with the same taps as a phone', async ({ openShop, openPhone }) => {
+  const shop = await openShop();
+  await shop.addProduct('Rice', '100');
+  const ada = await shop.addCustomer('Ada');
+  const phone = await openPhone(shop.owner, { route: '/sell', width: 900 });
+  await addTiles(phone, 'Rice');
+  await phone.tap('Credit');
+  await phone.tap(/^Ada/);
+  expect(await salesOnServer(shop)).toMatchObject([{ customerId: ada.id, due: '100.00' }]);
+});
+
 test('long names and a twelve-digit amount fit a small phone in the dark', async ({
   openShop,
   openPhone,

@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import { NO_MONEY } from '@/core/decimal';
 import { Row } from '@/src/components/layout';
 import { Button, ValueRow } from '@/src/components/ui';
+import { useWideScreen } from '@/src/hooks';
 import { useFormat } from '@/src/i18n';
 
 import type { Bill } from '../cart/bill';
-import type { Cart } from '../cart/cart';
+import { isPaymentUntouched, markUnpaid, type Cart } from '../cart/cart';
 import { DoubleTapShield } from '../double-tap-shield';
 import { useCharge } from '../use-charge';
 import type { SaleSaver } from '../use-save-sale';
@@ -27,6 +28,8 @@ export function CheckoutFooter({ cart, bill, saver, onPark }: CheckoutFooterProp
   const format = useFormat();
   const { chargeSale, picker } = useCharge(cart, saver);
   const hasShortfall = bill.shortfall !== NO_MONEY;
+  // A wide screen has no cart bar, which is where a phone shows Credit.
+  const hasCreditButton = useWideScreen() && isPaymentUntouched(cart);
 
   return (
     <>
@@ -50,6 +53,7 @@ export function CheckoutFooter({ cart, bill, saver, onPark }: CheckoutFooterProp
         {onPark && (
           <Button variant="secondary" icon="pause" label={t('selling.park.action')} onPress={onPark} />
         )}
+        {hasCreditButton && <CreditButton cart={cart} saver={saver} />}
         <Button
           label={saveLabel(bill, t, format)}
           onPress={hasShortfall ? chargeSale : () => saver.saveSale(cart)}
@@ -58,6 +62,17 @@ export function CheckoutFooter({ cart, bill, saver, onPark }: CheckoutFooterProp
       </Row>
       {picker}
       <DoubleTapShield />
+    </>
+  );
+}
+
+function CreditButton({ cart, saver }: Pick<CheckoutFooterProps, 'cart' | 'saver'>): ReactElement {
+  const { t } = useTranslation();
+  const { chargeSale, picker } = useCharge(markUnpaid(cart), saver);
+  return (
+    <>
+      <Button variant="secondary" label={t('selling.credit')} onPress={chargeSale} />
+      {picker}
     </>
   );
 }
