@@ -113,12 +113,12 @@ test('More offers each role its own screens, and tags what needs Premium', async
   const free = await openPhone(sample.free, { route: '/more' });
   await expect(free.button(/^Reports/)).toContainText('Premium');
   await expect(free.button(/^Account/)).toContainText(sample.free.email);
-  await expect(free.button('Business Settings')).toBeVisible();
+  await expect(free.button('Business settings')).toBeVisible();
   await free.checkScreen('more');
 
   const cashier = await openPhone(sample.cashier, { route: '/more', dark: true });
   await expect(cashier.button('Day summary')).toBeVisible();
-  await expect(cashier.button(/Settings|Staff|Reports|Inventory|Export/)).toHaveCount(0);
+  await expect(cashier.button(/settings|Staff|Shop|Reports|Inventory|Export/)).toHaveCount(0);
   await cashier.checkScreen('more-cashier');
   await cashier.open('/settings');
   await expect(cashier.text('You cannot open this')).toBeVisible();

@@ -42,6 +42,7 @@ export function ChooseFile({ kind, onKind, onOpen }: ChooseFileProps): ReactElem
   const format = useFormat();
   const { filePicker } = useServices();
   const hasCatalog = useMay('catalog');
+  const maySetBalances = useMay('void');
   const [reading, setReading] = useState(false);
   const [failure, setFailure] = useState<{ problem: Problem; file?: PickedFile } | null>(null);
   const oldFile = failure?.problem.code === 'file_not_utf8' ? failure.file : undefined;
@@ -94,6 +95,9 @@ export function ChooseFile({ kind, onKind, onOpen }: ChooseFileProps): ReactElem
           value={kind}
           onChange={onKind}
         />
+      )}
+      {kind === 'customers' && !maySetBalances && (
+        <Notice tone="caution" message={t('transfer.import.withheld.customers')} />
       )}
       <Card>
         <SheetPicture kind={kind} />

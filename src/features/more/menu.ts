@@ -26,7 +26,7 @@ const MENU: MenuGroup[] = [
       { href: '/designs', icon: 'palette-outline', title: 'more.designs', right: 'own', premium: true },
       { href: '/staff', icon: 'account-group-outline', title: 'premium.name.staff', right: 'own', premium: true },
       { href: '/activity', icon: 'history', title: 'more.activity', right: 'own', premium: true },
-      { href: '/shop', icon: 'crown-outline', title: 'more.shop' },
+      { href: '/shop', icon: 'crown-outline', title: 'more.shop', right: 'own' },
     ],
   },
   {

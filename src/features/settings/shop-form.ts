@@ -1,4 +1,4 @@
-/** The one form behind Business Setup and Business Settings. */
+/** The one form behind Business Setup and Business settings. */
 import { field } from '@/core/fields';
 import type { Business } from '@/core/records';
 import { rule } from '@/src/components/forms/rules';

@@ -21,13 +21,14 @@ export function PlansPage({ manager }: { manager: PurchaseManager }): ReactEleme
   const format = useFormat();
   const toast = useToast();
   const { sharing } = useServices();
-  const { until } = usePremium();
+  const { active, expiresSoon, until } = usePremium();
   const isPending = useStore(manager.store, (state) => state.isPending);
   const actions = usePurchaseActions(manager);
   const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => manager.billing.getPlans() });
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const plans = plansQuery.data ?? [];
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
+  const needsPurchase = isPending || !active || expiresSoon;
 
   function openManagePage(): Promise<void> {
     return sharing.openLink(manager.billing.manageUrl).catch(() => toast.fail(t('shop.manageFailed')));
@@ -62,13 +63,14 @@ export function PlansPage({ manager }: { manager: PurchaseManager }): ReactEleme
     );
   }
 
-  function renderMainAction(): ReactElement | null {
+  function renderPurchaseButton(): ReactElement | null {
     if (isPending) {
       return <Button icon="refresh" label={t('shop.pending.retry')} onPress={actions.retryPurchase} />;
     }
     if (!selectedPlan) return null;
     return (
       <Button
+        variant={needsPurchase ? 'primary' : 'secondary'}
         icon="crown-outline"
         label={t(`shop.plan.${selectedPlan.period}.buy`, { price: selectedPlan.price })}
         onPress={() => actions.buyPlan(selectedPlan.id)}
@@ -77,7 +79,12 @@ export function PlansPage({ manager }: { manager: PurchaseManager }): ReactEleme
   }
 
   return (
-    <Page title={t('more.shop')} footer={renderMainAction()}>
+    <Page
+      title={t('more.shop')}
+      footer={
+        needsPurchase ? renderPurchaseButton() : <Button label={t('shop.manage')} onPress={openManagePage} />
+      }
+    >
       <PlanStatus />
       {isPending ? (
         <Notice
@@ -90,11 +97,12 @@ export function PlansPage({ manager }: { manager: PurchaseManager }): ReactEleme
         <Column gap={2}>
           <SectionHeading title={t('shop.plans')} />
           {renderPlans()}
+          {!needsPurchase && renderPurchaseButton()}
         </Column>
       )}
       <ButtonRow>
         <Button variant="secondary" compact label={t('shop.restore')} onPress={actions.restorePurchase} />
-        {(until !== null || isPending) && (
+        {needsPurchase && (until !== null || isPending) && (
           <Button variant="secondary" compact label={t('shop.manage')} onPress={openManagePage} />
         )}
       </ButtonRow>

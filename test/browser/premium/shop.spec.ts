@@ -114,10 +114,9 @@ test("renewing from Home's expiry notice removes the notice", async ({ openShop,
   await expect(phone.text(/^Premium ends/)).toBeHidden();
 });
 
-test('staff see the status and cannot buy', async ({ openShop, openPhone }) => {
+test('staff who open the Shop by a link see the status and cannot buy', async ({ openShop, openPhone }) => {
   const shop = await openShop({ premium: true });
-  const phone = await openPhone(await shop.hire('manager'), { route: '/more' });
-  await phone.tap(/^Shop/);
+  const phone = await openPhone(await shop.hire('manager'), { route: '/shop' });
   await expect(getCurrentPlan(phone)).toHaveText('Premium');
   await expect(phone.button(/^(Buy|Restore|Manage)/)).toHaveCount(0);
   await phone.checkScreen('shop-staff');
