@@ -39,6 +39,8 @@ interface DateFormatter {
   day: (day: Day) => string;
   /** `7 Jan` */
   shortDay: (day: Day) => string;
+  /** `shortDay` within the year of `today`, otherwise `day`. */
+  compactDay: (day: Day, today: Day) => string;
   /** `Thursday, 7 January` */
   longDay: (day: Day) => string;
   /** `Jan 2027` */
@@ -157,6 +159,7 @@ function dateFormatter({ language, country, timeZone }: FormatSettings): DateFor
   return {
     day,
     shortDay,
+    compactDay: (value, today) => (value.slice(0, 4) === today.slice(0, 4) ? shortDay(value) : day(value)),
     longDay: ofDays({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: ofDays({ month: 'short', year: 'numeric' }),
     range: ({ from, to }) =>

@@ -107,5 +107,7 @@ export const TYPE_SCALE = {
 
 /** iOS's largest text size is 357%, at which a header and a footer would fill the screen. */
 export const MAX_FONT_SCALE = 2;
+/** The `maxFontSizeMultiplier` of headers, fixed bars and shortcuts, which would otherwise crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 export type TextVariant = keyof typeof TYPE_SCALE;

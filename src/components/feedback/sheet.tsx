@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, size, space, themedStyles } from '@/src/theme';
+import { MAX_BAR_FONT_SCALE, corner, size, space, themedStyles } from '@/src/theme';
 
 import { FormScrollView, useKeyboardOverlap } from '../layout';
 import { AppText, IconButton, Notice } from '../ui';
@@ -80,7 +80,12 @@ function OpenSheet({
             <View style={styles.header}>
               <View style={styles.words}>
                 {!titleHidden && (
-                  <AppText role="heading" variant="title" numberOfLines={2}>
+                  <AppText
+                    role="heading"
+                    variant="title"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  >
                     {title}
                   </AppText>
                 )}

@@ -2,6 +2,7 @@ import { startTransition, useOptimistic, useState, type ReactElement, type React
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useLargeText } from '@/src/hooks';
 import { MAX_FONT_SCALE, useTheme } from '@/src/theme';
 
 import { Icon, IconButton } from '../ui';
@@ -11,7 +12,7 @@ interface SearchBoxProps {
   value: string;
   onChange: (text: string) => void;
   label?: string;
-  /** Defaults to `label`. */
+  /** Defaults to `label`. With large text it is always "Search", because a longer one would be clipped. */
   placeholder?: string;
   /** An `IconButton` inside the box. */
   action?: ReactNode;
@@ -33,6 +34,7 @@ export function SearchBox({
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useFieldStyles();
+  const isLargeText = useLargeText();
   const [focused, setFocused] = useState(false);
   const name = label ?? t('common.search');
   const [text, showText] = useOptimistic(value);
@@ -54,7 +56,7 @@ export function SearchBox({
         {...input}
         role="searchbox"
         aria-label={name}
-        placeholder={placeholder ?? name}
+        placeholder={isLargeText ? t('common.search') : (placeholder ?? name)}
         placeholderTextColor={colors.soft}
         cursorColor={colors.brand}
         keyboardAppearance={scheme}

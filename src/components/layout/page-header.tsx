@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { size, space } from '@/src/theme';
+import { MAX_BAR_FONT_SCALE, size, space } from '@/src/theme';
 
 import { AppText, IconButton } from '../ui';
 import { goBack } from './go-back';
@@ -35,12 +35,17 @@ export function PageHeader({
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <View style={styles.words}>
         {title ? (
-          <AppText role="heading" variant={onBack || leading ? 'heading' : 'title'} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={onBack || leading ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="small" tone="soft" numberOfLines={2}>
+          <AppText variant="small" tone="soft" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, space, useTheme, type Mood } from '@/src/theme';
+import { MAX_FONT_SCALE, corner, space, useTheme, type Mood } from '@/src/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -10,15 +10,26 @@ interface BadgeProps {
   label: string;
   tone?: Mood;
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, tone = 'soft', icon }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'soft',
+  icon,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.hug}>
       <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
-        <AppText variant="caption" tone={tone} style={styles.label}>
+        <AppText
+          variant="caption"
+          tone={tone}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

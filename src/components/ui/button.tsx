@@ -10,7 +10,7 @@ import { Tappable } from './tappable';
 
 const TONES = { primary: 'onBrand', secondary: 'ink', quiet: 'brand', danger: 'bad' } as const;
 
-/** Below this width, buttons in a row give up their icons to stay on one line. */
+/** Below this width at font scale 1, buttons in a row give up their icons to stay on one line. */
 const CRAMPED_BELOW = 360;
 const Cramped = createContext(false);
 
@@ -70,9 +70,9 @@ export function Button({
 /** Buttons side by side, which stack when their labels need the room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <Cramped value={width < CRAMPED_BELOW}>
+    <Cramped value={width / fontScale < CRAMPED_BELOW}>
       <View style={styles.row}>
         {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
       </View>
@@ -99,5 +99,5 @@ const useStyles = themedStyles(({ colors }) => ({
   unseen: { opacity: 0 },
   spinner: { position: 'absolute', alignSelf: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space[2] },
-  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '25%', maxWidth: '100%' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useLargeText } from '@/src/hooks';
 import { corner, size, space, themedStyles } from '@/src/theme';
 
 import { AppText } from './app-text';
@@ -20,6 +21,7 @@ interface ChipProps {
 
 export function Chip({ label, icon, selected = false, role = 'button', ...rest }: ChipProps): ReactElement {
   const styles = useStyles();
+  const lineCount = useLargeText() ? 2 : 1;
   return (
     <Tappable
       aria-label={label}
@@ -30,7 +32,12 @@ export function Chip({ label, icon, selected = false, role = 'button', ...rest }
     >
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} tone={selected ? 'onBrand' : 'brand'} />}
-        <AppText variant="label" tone={selected ? 'onBrand' : 'ink'} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          tone={selected ? 'onBrand' : 'ink'}
+          numberOfLines={lineCount}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

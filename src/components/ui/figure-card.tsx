@@ -6,7 +6,9 @@ import { corner, size, space, themedStyles } from '@/src/theme';
 import { AmountText } from './amount-text';
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { SplitRow } from './split-row';
 import { Tappable } from './tappable';
+import { getMaxFontScale } from './text-width';
 
 interface Figure {
   label: string;
@@ -44,32 +46,37 @@ export function FigureCard({
         <AmountText variant="display" tone="onDark" align="start" testID={testID}>
           {amount}
         </AmountText>
-        {caption ? (
-          <AppText variant="small" tone="onDarkSoft">
-            {caption}
-          </AppText>
-        ) : null}
+        {caption ? <Caption text={caption} /> : null}
       </Band>
       {action ? <View style={styles.action}>{action}</View> : null}
       {foot && (
         <Band onPress={foot.onPress} style={styles.foot}>
-          <View style={styles.footWords}>
+          <SplitRow
+            texts={{ label: foot.label, small: foot.caption }}
+            value={
+              <AmountText variant="heading" tone="onDark" testID={foot.testID}>
+                {foot.amount}
+              </AmountText>
+            }
+            style={styles.footBody}
+          >
             <AppText variant="label" tone="onDark">
               {foot.label}
             </AppText>
-            {foot.caption ? (
-              <AppText variant="small" tone="onDarkSoft">
-                {foot.caption}
-              </AppText>
-            ) : null}
-          </View>
-          <AmountText variant="heading" tone="onDark" testID={foot.testID}>
-            {foot.amount}
-          </AmountText>
+            {foot.caption ? <Caption text={foot.caption} /> : null}
+          </SplitRow>
           {foot.onPress && <Icon name="chevron-right" size={20} tone="onDarkSoft" />}
         </Band>
       )}
     </View>
+  );
+}
+
+function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="small" tone="onDarkSoft" maxFontSizeMultiplier={getMaxFontScale(text, 'small')}>
+      {text}
+    </AppText>
   );
 }
 
@@ -133,5 +140,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.tan,
     transform: [{ rotate: '-28deg' }],
   },
-  footWords: { flex: 1, minWidth: '35%' },
+  footBody: { flex: 1 },
 }));

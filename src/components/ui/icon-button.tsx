@@ -2,7 +2,16 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useSingleFlight } from '@/src/hooks';
-import { corner, size, space, themedStyles, useTheme, type Mood, type Tone } from '@/src/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  corner,
+  size,
+  space,
+  themedStyles,
+  useTheme,
+  type Mood,
+  type Tone,
+} from '@/src/theme';
 
 import { AppText } from './app-text';
 import type { Action } from './button';
@@ -49,9 +58,6 @@ interface ShortcutProps extends Required<Action> {
   disabled?: boolean;
 }
 
-/** As on a tab bar: any larger, and four names across a phone break inside their words. */
-const LARGEST_NAME = 1.3;
-
 /** A disc with its name under it. Several share a row equally. */
 export function Shortcut({ icon, label, onPress, tone, disabled }: ShortcutProps): ReactElement {
   const styles = useStyles();
@@ -65,7 +71,12 @@ export function Shortcut({ icon, label, onPress, tone, disabled }: ShortcutProps
       style={[styles.shortcut, running && styles.pressed]}
     >
       <IconDisc name={icon} size={size.control} tone={tone} />
-      <AppText variant="caption" align="center" maxFontSizeMultiplier={LARGEST_NAME} style={styles.name}>
+      <AppText
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.name}
+      >
         {label}
       </AppText>
     </Tappable>

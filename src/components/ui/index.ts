@@ -15,6 +15,7 @@ export { Notice } from './notice';
 export { PillTabs } from './pill-tabs';
 export { ProgressBar } from './progress-bar';
 export { SectionHeading } from './section-heading';
+export { SplitRow } from './split-row';
 export { Stepper } from './stepper';
 export { Tappable } from './tappable';
 export { ValueRow } from './value-row';

@@ -6,7 +6,9 @@ import { size, space, themedStyles, type Mood, type Tone } from '@/src/theme';
 import { AmountText } from './amount-text';
 import { AppText } from './app-text';
 import { Icon, IconDisc, type IconName } from './icon';
+import { SplitRow } from './split-row';
 import { Tappable } from './tappable';
+import { getMaxFontScale } from './text-width';
 
 export interface ListRowProps {
   title: string;
@@ -58,39 +60,45 @@ export function ListRow({
   const isCheckbox = checked !== undefined;
   const look = [styles.row, action ? styles.besideAction : null];
 
+  const figures = (amount || caption) && (
+    <>
+      {amount ? (
+        <AmountText tone={tone} struck={struck}>
+          {amount}
+        </AmountText>
+      ) : null}
+      {subAmount ? (
+        <AmountText variant="caption" tone={captionTone}>
+          {subAmount}
+        </AmountText>
+      ) : null}
+      {caption ? (
+        <AppText variant="caption" tone={captionTone} align="end">
+          {caption}
+        </AppText>
+      ) : null}
+    </>
+  );
+
   const content = (
     <>
       {leading}
-      <View style={styles.words}>
-        <AppText variant="strong" tone={titleTone} numberOfLines={2}>
+      <SplitRow texts={{ strong: title, small: subtitle }} value={figures} style={styles.body}>
+        <AppText variant="strong" tone={titleTone} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" tone="soft" numberOfLines={3}>
+          <AppText
+            variant="small"
+            tone="soft"
+            numberOfLines={3}
+            maxFontSizeMultiplier={getMaxFontScale(subtitle, 'small')}
+          >
             {subtitle}
           </AppText>
         ) : null}
         {badges ? <View style={styles.badges}>{badges}</View> : null}
-      </View>
-      {amount || caption ? (
-        <View style={styles.figure}>
-          {amount ? (
-            <AmountText tone={tone} struck={struck}>
-              {amount}
-            </AmountText>
-          ) : null}
-          {subAmount ? (
-            <AmountText variant="caption" tone={captionTone}>
-              {subAmount}
-            </AmountText>
-          ) : null}
-          {caption ? (
-            <AppText variant="caption" tone={captionTone} align="end">
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
-      ) : null}
+      </SplitRow>
       {trailing}
       {isCheckbox && (
         <Icon
@@ -165,9 +173,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space[3],
   },
   pressed: { backgroundColor: colors.field },
-  words: { flex: 1, gap: 2 },
+  body: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space[1] },
-  figure: { maxWidth: '44%', gap: 2 },
   withAction: { flexDirection: 'row', alignItems: 'center', paddingEnd: space[2] },
   besideAction: { flex: 1, paddingEnd: space[2] },
 }));

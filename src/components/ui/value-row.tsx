@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { space, type Tone } from '@/src/theme';
+import type { Tone } from '@/src/theme';
 
 import { AmountText } from './amount-text';
 import { AppText } from './app-text';
+import { SplitRow } from './split-row';
 
 interface ValueRowProps {
   label: string;
@@ -19,26 +19,22 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, amount, strong, tone, testID }: ValueRowProps): ReactElement {
+  const labelVariant = strong ? 'strong' : 'body';
+  const content =
+    amount === undefined ? (
+      <AppText variant="strong" tone={tone} align="end">
+        {value}
+      </AppText>
+    ) : (
+      <AmountText variant={strong ? 'title' : 'strong'} tone={tone}>
+        {amount}
+      </AmountText>
+    );
   return (
-    <View accessible testID={testID} style={styles.row}>
-      <AppText variant={strong ? 'strong' : 'body'} tone={strong ? 'ink' : 'soft'} style={styles.label}>
+    <SplitRow accessible testID={testID} texts={{ [labelVariant]: label }} value={content}>
+      <AppText variant={labelVariant} tone={strong ? 'ink' : 'soft'}>
         {label}
       </AppText>
-      {amount === undefined ? (
-        <AppText variant="strong" tone={tone} align="end" style={styles.value}>
-          {value}
-        </AppText>
-      ) : (
-        <AmountText variant={strong ? 'title' : 'strong'} tone={tone}>
-          {amount}
-        </AmountText>
-      )}
-    </View>
+    </SplitRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space[3] },
-  label: { flex: 1, minWidth: '40%' },
-  value: { flexShrink: 1 },
-});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SignedInPhone } from '@/core/account';
 import { problemOf } from '@/core/errors';
 import { LoadingState, useConfirm, useToast } from '@/src/components/feedback';
-import { Button, IconDisc, ListRow, Notice, RowGroup } from '@/src/components/ui';
+import { IconButton, IconDisc, ListRow, Notice, RowGroup } from '@/src/components/ui';
 import { useFormat, useProblemText } from '@/src/i18n';
 import { useApi } from '@/src/providers';
 
@@ -47,11 +47,10 @@ function PhoneRow({ phone, onSignedOut }: PhoneRowProps): ReactElement {
       leading={<IconDisc name="cellphone" size={36} tone={phone.current ? 'good' : 'soft'} />}
       action={
         !phone.current && (
-          <Button
-            variant="quiet"
-            compact
-            label={t('start.signOut')}
-            aria-label={t('accounts.phones.signOutNamed', { name })}
+          <IconButton
+            icon="logout"
+            tone="brand"
+            label={t('accounts.phones.signOutNamed', { name })}
             onPress={() => signOut().catch(toast.fail)}
           />
         )

@@ -28,8 +28,7 @@ export function DebtorRow({ debtor, band, today, timeZone, onRemind }: DebtorRow
   const amount = band ? money(centsByBand[band]) : balance;
   const isWholeDebt = amount === balance;
   const remindedOn = remindedAt && dayIn(timeZone, Date.parse(remindedAt));
-  const formatDay = (day: Day): string =>
-    day.startsWith(today.slice(0, 4)) ? format.shortDay(day) : format.day(day);
+  const formatDay = (day: Day): string => format.compactDay(day, today);
 
   const lastPayment =
     lastPaymentAmount && lastPaymentDate

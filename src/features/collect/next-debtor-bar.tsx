@@ -13,7 +13,7 @@ import type { MessageChannel } from '@/src/features/reminders/use-open-message';
 import { useSendReminder } from '@/src/features/reminders/use-send-reminder';
 import { useFormat } from '@/src/i18n';
 import { useBusiness, useToday } from '@/src/providers';
-import { space } from '@/src/theme';
+import { MAX_BAR_FONT_SCALE, space } from '@/src/theme';
 
 import type { Debtor } from './debtors';
 import { formatAge } from './format-age';
@@ -74,10 +74,10 @@ export function NextDebtorBar({ debtors }: NextDebtorBarProps): ReactElement {
       <Column gap={0}>
         <Row gap={1} style={styles.inset}>
           <Column fill gap={0} aria-live="polite" testID="next-debtor">
-            <AppText variant="strong" numberOfLines={1}>
+            <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="strong" numberOfLines={1}>
               {t('collect.next.name', { name: customer.name })}
             </AppText>
-            <AppText variant="small" tone="soft">
+            <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="small" tone="soft">
               {joinDetails([format.money(customer.balance), formatAge(daysLate, t)])}
             </AppText>
           </Column>
@@ -115,7 +115,7 @@ function PhoneWarning({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap={1} style={styles.inset}>
-      <AppText variant="small" tone="caution" style={styles.fill}>
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="small" tone="caution" style={styles.fill}>
         {customer.phone ? t('collect.next.badPhone') : t('collect.next.noPhone')}
       </AppText>
       <Button

@@ -9,6 +9,7 @@ import { StoredPicture } from '@/src/features/pictures';
 import { ExpiryNotice } from '@/src/features/premium';
 import { DueReminders } from '@/src/features/reminders/due-reminders';
 import { SyncChip } from '@/src/features/sync';
+import { useLargeText } from '@/src/hooks';
 import { useBusiness, useClock, useDraft } from '@/src/providers';
 
 import { FirstStepsCard } from './first-steps-card';
@@ -21,6 +22,7 @@ import { RecentDocuments } from './recent-documents';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { name, logoUrl } = useBusiness();
+  const isLargeText = useLargeText();
   const greeting = useClock((now) => partOfDay(new Date(now).getHours()));
   const { draft: choices, setDraft: choose } = useDraft('home', () => ({
     hideAmounts: false,
@@ -32,7 +34,7 @@ export function HomeScreen(): ReactElement {
       tab
       title={t(`home.greeting.${greeting}`)}
       subtitle={name}
-      leading={<StoredPicture name={name} url={logoUrl} size={44} />}
+      leading={!isLargeText && <StoredPicture name={name} url={logoUrl} size={44} />}
       actions={
         <View style={styles.chip}>
           <SyncChip />

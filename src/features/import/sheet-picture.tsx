@@ -22,7 +22,7 @@ export function SheetPicture({ kind }: SheetPictureProps): ReactElement {
       {FIELDS[kind].slice(0, 3).map((field, column) => (
         <View key={field} style={styles.column}>
           <View style={[styles.cell, styles.header]}>
-            <AppText variant="label" numberOfLines={1}>
+            <AppText variant="label" numberOfLines={1} allowFontScaling={false}>
               {t(`transfer.field.${field}`)}
             </AppText>
           </View>

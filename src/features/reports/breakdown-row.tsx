@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Row } from '@/src/components/layout';
-import { AmountText, AppText, Badge, Icon, Tappable } from '@/src/components/ui';
+import { AmountText, AppText, Badge, Icon, SplitRow, Tappable } from '@/src/components/ui';
 import { size, space, themedStyles } from '@/src/theme';
 
 interface BreakdownRowProps {
@@ -19,10 +19,11 @@ export function BreakdownRow({ name, amount, details, warning, onPress }: Breakd
   const content = (
     <>
       <Row gap={2}>
-        <AppText variant="strong" numberOfLines={3} style={styles.name}>
-          {name}
-        </AppText>
-        <AmountText>{amount}</AmountText>
+        <SplitRow texts={{ strong: name }} value={<AmountText>{amount}</AmountText>} style={styles.body}>
+          <AppText variant="strong" numberOfLines={3}>
+            {name}
+          </AppText>
+        </SplitRow>
         {onPress && <Icon name="chevron-right" size={20} tone="soft" />}
       </Row>
       {details ? (
@@ -54,5 +55,5 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space[3],
   },
   pressed: { backgroundColor: colors.field },
-  name: { flex: 1, minWidth: '40%' },
+  body: { flex: 1 },
 }));

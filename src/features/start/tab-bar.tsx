@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon, Tappable } from '@/src/components/ui';
-import { corner, size, space, themedStyles } from '@/src/theme';
+import { MAX_BAR_FONT_SCALE, corner, size, space, themedStyles } from '@/src/theme';
 
 /** `name` is the route's file in app/(app)/(tabs). */
 export const TABS = [
@@ -14,9 +14,6 @@ export const TABS = [
   { name: 'products', icon: 'tag' },
   { name: 'more', icon: 'dots-horizontal-circle' },
 ] as const;
-
-/** Five labels share one row, so they follow the phone's text size only this far. */
-const LARGEST_LABEL_SCALE = 1.3;
 
 interface TabProps {
   tab: (typeof TABS)[number];
@@ -40,7 +37,7 @@ function Tab({ tab: { name, icon }, isCurrent, onPress }: TabProps): ReactElemen
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </AppText>

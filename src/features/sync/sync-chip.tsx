@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Tappable, type IconName } from '@/src/components/ui';
 import { useFormat } from '@/src/i18n';
 import { useBooksState } from '@/src/providers';
-import { size, space, type Mood } from '@/src/theme';
+import { MAX_BAR_FONT_SCALE, size, space, type Mood } from '@/src/theme';
 
 import { openBackup } from './sync-mark';
 import { syncStatusOf, type SyncStatus } from './sync-status';
@@ -47,7 +47,7 @@ export function SyncChip(): ReactElement {
       onPress={openBackup}
       style={styles.target}
     >
-      <Badge {...status} label={shortLabel} />
+      <Badge {...status} label={shortLabel} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
     </Tappable>
   );
 }

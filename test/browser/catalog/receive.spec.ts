@@ -40,6 +40,18 @@ test('a delivery draft survives a restart', async ({ openShop, openPhone }) => {
   await expectRows(phone, 'delivery-line', [/Rice 24 × \$6 \$144/]);
 });
 
+test('a twelve-digit unit cost stays on one line at 320 wide', async ({ openShop, openPhone }) => {
+  const shop = await openShop({ premium: true });
+  await shop.addProduct('Rice', '10', { stock: '0' });
+  const phone = await openPhone(shop.owner, { route: '/inventory/receive', width: 320 });
+  await addDeliveryLine(phone, 'Rice', { Quantity: '2', 'Cost of one': '1234567890.12' });
+
+  const lineCount = await phone
+    .text('2 × $1,234,567,890.12')
+    .evaluate((text) => text.clientHeight / parseFloat(getComputedStyle(text).lineHeight));
+  expect(lineCount).toBe(1);
+});
+
 test('a double tap saves a delivery once', async ({ openShop, openPhone }) => {
   const shop = await openShop({ premium: true });
   const rice = await shop.addProduct('Rice', '10', { stock: '0', cost: '6' });

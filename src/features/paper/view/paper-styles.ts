@@ -58,7 +58,7 @@ const shared = ({ accent, mark, quiet, rule }: PaperInks): Required<Parts> => ({
   label: { fontSize: 11, color: quiet, textTransform: 'uppercase', letterSpacing: 0.8 },
   tableHead: { flexDirection: 'row', justifyContent: 'space-between', gap: 12, paddingVertical: 6 },
   columnLabel: { flexShrink: 1 },
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row' },
   evenRow: {},
   rowEnd: { maxWidth: '50%', paddingVertical: 8 },
   total: { paddingVertical: 3 },

@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ThemeScope } from '@/src/components/layout';
+import { SplitRow } from '@/src/components/ui';
 import { stampInks } from '@/src/theme/paper';
 
 import { isLong, type Paper, type PaperFigure } from '../paper';
@@ -89,14 +90,9 @@ function About({ paper: { headline, party, facts } }: PaperViewProps): ReactElem
       )}
       <View style={styles.facts}>
         {facts.map(({ label, value }, index) => (
-          <View key={index} accessible style={styles.pair}>
-            <Ink quiet style={styles.pairLabel}>
-              {label}
-            </Ink>
-            <Ink align="end" style={styles.fact}>
-              {value}
-            </Ink>
-          </View>
+          <SplitRow key={index} accessible texts={{ small: label }} value={<Ink align="end">{value}</Ink>}>
+            <Ink quiet>{label}</Ink>
+          </SplitRow>
         ))}
       </View>
     </View>
@@ -106,20 +102,23 @@ function About({ paper: { headline, party, facts } }: PaperViewProps): ReactElem
 function Total({ label, value, emphasis }: PaperFigure): ReactElement {
   const { parts } = use(LookContext);
   const isFinal = emphasis === 'final';
-  const usual = emphasis ? 'label' : 'small';
+  const baseVariant = emphasis ? 'label' : 'small';
+  const labelVariant = isFinal ? 'strong' : baseVariant;
   return (
-    <View accessible style={[styles.pair, parts.total, isFinal && parts.final]}>
-      <Ink
-        variant={isFinal ? 'strong' : usual}
-        quiet={!emphasis}
-        style={[styles.pairLabel, isFinal && parts.finalLabel]}
-      >
+    <SplitRow
+      accessible
+      texts={{ [labelVariant]: label }}
+      value={
+        <Ink kind="figure" variant={isFinal ? 'heading' : baseVariant} style={isFinal && parts.finalValue}>
+          {value}
+        </Ink>
+      }
+      style={[parts.total, isFinal && parts.final]}
+    >
+      <Ink variant={labelVariant} quiet={!emphasis} style={isFinal && parts.finalLabel}>
         {label}
       </Ink>
-      <Ink kind="figure" variant={isFinal ? 'heading' : usual} style={isFinal && parts.finalValue}>
-        {value}
-      </Ink>
-    </View>
+    </SplitRow>
   );
 }
 
@@ -171,8 +170,6 @@ const styles = StyleSheet.create({
   leaf: { gap: 16, padding: PAPER_MARGIN, overflow: 'hidden' },
   facts: { gap: 3 },
   pair: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  pairLabel: { flex: 1, minWidth: '32%' },
-  fact: { flexShrink: 1 },
   notes: { flex: 1, gap: 10 },
   across: {
     zIndex: 2,

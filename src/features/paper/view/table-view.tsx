@@ -1,6 +1,7 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SplitRow } from '@/src/components/ui';
 import { translatorFor } from '@/src/i18n';
 
 import { narrowRow, type PaperTable } from '../paper';
@@ -36,9 +37,28 @@ export function TableView({ table, mostRows, language }: TableViewProps): ReactE
       </View>
       {rows.slice(0, mostRows).map((row, index) => {
         const { name, detail, figure, underFigure } = narrowRow(table, row);
+        const figures = (
+          <>
+            <Ink kind="figure" variant="label">
+              {figure}
+            </Ink>
+            {underFigure ? (
+              <Ink kind="figure" quiet style={styles.smallPrint}>
+                {underFigure}
+              </Ink>
+            ) : null}
+          </>
+        );
         return (
-          <View key={index} accessible style={[parts.row, index % 2 === 1 && parts.evenRow]}>
-            <View style={styles.words}>
+          <SplitRow
+            key={index}
+            accessible
+            texts={{ label: name, caption: detail }}
+            value={figures}
+            valueStyle={parts.rowEnd}
+            style={[styles.row, parts.row, index % 2 === 1 && parts.evenRow]}
+          >
+            <View style={styles.description}>
               <Ink variant="label">{name}</Ink>
               {detail ? (
                 <Ink quiet style={styles.smallPrint}>
@@ -46,22 +66,12 @@ export function TableView({ table, mostRows, language }: TableViewProps): ReactE
                 </Ink>
               ) : null}
             </View>
-            <View style={parts.rowEnd}>
-              <Ink kind="figure" variant="label">
-                {figure}
-              </Ink>
-              {underFigure ? (
-                <Ink kind="figure" quiet style={styles.smallPrint}>
-                  {underFigure}
-                </Ink>
-              ) : null}
-            </View>
-          </View>
+          </SplitRow>
         );
       })}
       {rows.length > mostRows && (
         <View style={parts.row}>
-          <Ink quiet align="center" style={styles.words}>
+          <Ink quiet align="center" style={styles.remainder}>
             {t('paper.moreLines', { count: rows.length - mostRows })}
           </Ink>
         </View>
@@ -72,6 +82,8 @@ export function TableView({ table, mostRows, language }: TableViewProps): ReactE
 
 const styles = StyleSheet.create({
   heading: { marginBottom: 4 },
-  words: { flex: 1, paddingVertical: 8 },
+  row: { alignItems: 'stretch' },
+  description: { paddingVertical: 8 },
+  remainder: { flex: 1, paddingVertical: 8 },
   smallPrint: { fontSize: 12 },
 });

@@ -15,7 +15,7 @@ import {
   getProductSearchText,
   parseProductQuery,
 } from '@/src/features/products/product-search';
-import { useSearch } from '@/src/hooks';
+import { useLargeText, useSearch } from '@/src/hooks';
 import { useFormat } from '@/src/i18n';
 import { useBooksState, useLatest } from '@/src/providers';
 import { useServices } from '@/src/services';
@@ -53,6 +53,7 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const { phone } = useServices();
+  const columnCount = useLargeText() ? 1 : 2;
   const table = useBooksState(({ products }) => products);
   const [typed, setTyped] = useState('');
   const [categoryId, setCategoryId] = useState<string | null>(null);
@@ -162,7 +163,8 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
         ) : (
           <ItemList
             items={matches}
-            columns={2}
+            look="spaced"
+            columns={columnCount}
             keyOf={keyOf}
             renderItem={renderTile}
             resetKey={`${filter} ${query}`}
