@@ -20,6 +20,7 @@ export interface PhoneOptions {
   route?: string | null;
   width?: number;
   height?: number;
+  pixelRatio?: number;
   /** The phone's own, as a tag such as `ar` or `pt-BR`. */
   language?: string;
   timeZone?: string;
@@ -75,12 +76,21 @@ export async function preparePhone(
   browser: Browser,
   server: TestServer,
   login: Login | null,
-  { width = 390, height = 844, language = 'en-US', timeZone = 'UTC', dark, denied = [] }: PhoneOptions,
+  {
+    width = 390,
+    height = 844,
+    pixelRatio,
+    language = 'en-US',
+    timeZone = 'UTC',
+    dark,
+    denied = [],
+  }: PhoneOptions,
 ): Promise<TestPhone> {
   const user = login && (await server.signIn(login.email, login.password));
   const context = await browser.newContext({
     baseURL: server.url,
     viewport: { width, height },
+    deviceScaleFactor: pixelRatio,
     hasTouch: true,
     locale: language,
     timezoneId: timeZone,
