@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions, type ViewProps } from 'react-native';
 
-import { MAX_FONT_SCALE, space, type TextVariant } from '@/src/theme';
+import { space, type TextVariant } from '@/src/theme';
 
+import { MaxFontScaleContext } from './app-text';
 import { estimateMinWidth } from './text-width';
 
 interface SplitRowProps extends ViewProps {
@@ -21,7 +22,7 @@ export function SplitRow({
   style,
   ...view
 }: SplitRowProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
   const variants = Object.keys(texts) as TextVariant[];
   const minWidth = Math.max(...variants.map((variant) => estimateMinWidth(texts[variant] ?? '', variant)));
   return (
