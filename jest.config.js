@@ -2,6 +2,7 @@
 const UNCOMPILED = [
   '(@?react-native|@?expo)[^/]*',
   'standard-navigation',
+  '@noble',
   '@notifee',
   '@shopify/flash-list',
   '@point-of-sale',
