@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { fillIn } from '../wording';
-import { embedValue, setBaseDirection } from './bidi';
+import { embedValue, isolateText, setBaseDirection } from './bidi';
 
 test.each([
   ['Ada Obi', 'ltr'],
@@ -28,6 +28,10 @@ test.each(['https://shop.example.com/s/abc', 'ada@example.com', '{name}'])(
 
 test('an Arabic sentence that starts with a Latin name starts with a right-to-left mark', () => {
   expect(fillIn('{{name}} مدين لك', { name: 'Ada' })).toBe('\u200f\u2068Ada\u2069 مدين لك');
+});
+
+test('text with no letter outside an isolate is not isolated again', () => {
+  expect(isolateText('2 × \u2066E£750\u2069')).toBe('2 × \u2066E£750\u2069');
 });
 
 test('text with an isolate gets the mark of the base direction', () => {

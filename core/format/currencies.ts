@@ -16,6 +16,28 @@ const rows: Record<string, string> = table;
 
 export const CURRENCY_CODES = Object.keys(rows);
 
+/** The abbreviations that Arabic text uses for the currencies of Arab countries. */
+export const ARABIC_SYMBOLS: Readonly<Record<string, string>> = {
+  AED: 'د.إ',
+  BHD: 'د.ب',
+  DZD: 'د.ج',
+  EGP: 'ج.م',
+  IQD: 'د.ع',
+  JOD: 'د.أ',
+  KWD: 'د.ك',
+  LBP: 'ل.ل',
+  LYD: 'د.ل',
+  MAD: 'د.م',
+  MRU: 'أ.م',
+  OMR: 'ر.ع',
+  QAR: 'ر.ق',
+  SAR: 'ر.س',
+  SDG: 'ج.س',
+  SYP: 'ل.س',
+  TND: 'د.ت',
+  YER: 'ر.ي',
+};
+
 export function isCurrency(code: string): boolean {
   return Object.hasOwn(rows, code);
 }

@@ -18,6 +18,8 @@ test.each([
   ['sw', 'KE', 'KES', '250.00', 'Ksh\u00a0250'],
   ['en', null, 'JPY', '100.50', '¥100.50'],
   ['ar', 'NG', 'NGN', '1500.00', '\u2066₦1,500\u2069'],
+  ['ar', 'EG', 'EGP', '-1500.00', '\u2067\u200e-1,500\u00a0ج.م\u2069'],
+  ['en', 'EG', 'EGP', '1500.00', 'E£1,500'],
   ['en', null, null, '1500.00', '1,500'],
 ])('%s in %s writes %s %s as %s', (language, country, currency, amount, text) => {
   expect(formatterFor({ language, country, currency }).money(amount)).toBe(text);

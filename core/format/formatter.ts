@@ -1,7 +1,8 @@
 import { dayIn, isTimeZone, type Day, type DayRange, type Instant } from '../dates';
 import { signOf, unsigned, type Decimal } from '../decimal';
+import { hasRtlLetter } from './bidi';
 import numbers from './cldr/numbers.json';
-import { currencyOf } from './currencies';
+import { ARABIC_SYMBOLS, currencyOf } from './currencies';
 import { latinDigits } from './digits';
 import { directionOf, localeOf, matchLanguage, type Direction, type Language } from './languages';
 import type { AmountKind, DecimalMark } from './parse-amount';
@@ -104,13 +105,17 @@ function numberFormatter({ language, country, currency: shopCurrency }: FormatSe
     return /^[\d.,]+$/.test(text) ? text : leftToRight(text);
   };
 
+  const localSymbols = matchLanguage(language) === 'ar' ? ARABIC_SYMBOLS : {};
   const symbolOf = remembering(
-    (code) => currencyOf(code)[home === '' || code === home ? 'symbol' : 'foreignSymbol'],
+    (code) =>
+      localSymbols[code] ?? currencyOf(code)[home === '' || code === home ? 'symbol' : 'foreignSymbol'],
   );
 
   const withSymbol = (sign: string, amount: Decimal, currency: string): string => {
     const symbol = symbolOf(currency);
     if (symbol === '') return bare(sign, amount, 2);
+    // A right-to-left isolate. The left-to-right mark keeps the sign and the digit groups in order.
+    if (hasRtlLetter(symbol)) return `\u2067\u200e${sign}${digits(amount, 2)}${SPACE}${symbol}\u2069`;
     // After a number, K and M would read as thousands and millions.
     const leads = sample.startsWith('¤') || symbol === 'K' || symbol === 'M';
     if (!leads) return leftToRight(sign + digits(amount, 2) + SPACE + symbol);

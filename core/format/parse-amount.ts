@@ -9,7 +9,7 @@ import {
 } from '../decimal';
 import { problem, type Problem } from '../errors';
 import { LIMITS } from '../limits';
-import { CURRENCY_CODES, currencyOf } from './currencies';
+import { ARABIC_SYMBOLS, CURRENCY_CODES, currencyOf } from './currencies';
 import { latinDigits, withoutDirectionMarks } from './digits';
 
 export type AmountKind = 'money' | 'quantity' | 'percent' | 'rate';
@@ -42,7 +42,7 @@ function isCurrencyWord(word: string): boolean {
     CURRENCY_CODES.map(currencyOf)
       .flatMap(({ code, symbol, foreignSymbol }) => [code, symbol, foreignSymbol])
       .concat('N', 'Sh', 'Shs', 'Kshs', 'Tshs', 'CFA', '₵', '₨', '﷼', 'DH', 'DA')
-      .concat('ج.م', 'ر.س', 'د.إ', 'د.م', 'د.ج', 'د.ع', 'جنيه', 'ريال', 'درهم', 'دينار')
+      .concat(Object.values(ARABIC_SYMBOLS), 'جنيه', 'ريال', 'درهم', 'دينار')
       .map((text) => text.toLowerCase().replace(/[\s.]/g, '')),
   );
   return currencyWords.has(word);

@@ -116,7 +116,7 @@ export function Keypad({ value, onChange }: KeypadProps): ReactElement {
 
 const useStyles = themedStyles(({ colors, direction }) => ({
   display: { flexGrow: 1, justifyContent: 'center' },
-  total: { fontSize: 44, lineHeight: 56 },
+  total: { fontSize: 44, lineHeight: direction === 'rtl' ? 74 : 56 },
   pad: { maxHeight: 320 },
   // Number pads run left to right in every language.
   row: { flexGrow: 1, flexDirection: direction === 'rtl' ? 'row-reverse' : 'row', gap: space[2] },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
+import { hasRtlLetter } from '@/core/format/bidi';
 import { TYPE_SCALE, letteringFor, type Alignment, type TextVariant, type Tone } from '@/src/theme';
 
 import { AppText } from './app-text';
@@ -27,7 +28,9 @@ export function AmountText({
   style,
   ...rest
 }: AmountTextProps): ReactElement {
-  const figures = [latin[variant], styles.tabular, struck && styles.struck, style];
+  // An Arabic currency symbol needs the theme's font and its taller line.
+  const font = hasRtlLetter(rest.children) ? null : latin[variant];
+  const figures = [font, styles.tabular, struck && styles.struck, style];
   const text = { ...rest, variant, align, style: figures };
 
   if (Platform.OS !== 'web')

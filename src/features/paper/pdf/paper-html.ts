@@ -1,3 +1,4 @@
+import { hasIsolate } from '@/core/format/bidi';
 import { fromByteArray } from 'base64-js';
 
 import { html, trustedHtml, type Html, type HtmlValue } from '@/core/format/html';
@@ -15,9 +16,10 @@ export interface PaperAssets {
   fontsOf: (typeface: Typeface) => Promise<{ weight: string; uri: string }[]>;
 }
 
-/** Each piece of text finds its own direction, and cannot reorder its neighbours. */
-const isolated = (text: string): Html => html`<bdi>${text}</bdi>`;
-const paragraphs = (lines: string[]): Html[] => lines.map((line) => html`<p>${isolated(line)}</p>`);
+/** Plain text takes the direction of its first letter. Text composed of isolates takes the document's. */
+const renderText = (text: string): Html =>
+  hasIsolate(text) ? html`<span>${text}</span>` : html`<bdi>${text}</bdi>`;
+const paragraphs = (lines: string[]): Html[] => lines.map((line) => html`<p>${renderText(line)}</p>`);
 
 function figureList(name: string, figures: PaperFigure[]): HtmlValue {
   const items = figures.map(
@@ -35,7 +37,7 @@ function tableOf({ heading, columns, rows }: PaperTable): Html {
   const body = rows.map(({ cells, note }) => {
     const row = columns.map(({ kind }, at) => {
       const content =
-        kind === 'name' ? [isolated(cells[at] ?? ''), note && html`<small>${note}</small>`] : cells[at];
+        kind === 'name' ? [renderText(cells[at] ?? ''), note && html`<small>${note}</small>`] : cells[at];
       return html`<td class="${kind}">${content}</td>`;
     });
     return html`<tr>
@@ -74,7 +76,7 @@ function bodyOf(paper: Paper, logo: Uint8Array | null): Html {
       <div class="shop">
         ${logo && logoOf(logo)}
         <div>
-          <h2>${isolated(shop.name)}</h2>
+          <h2>${renderText(shop.name)}</h2>
           ${paragraphs(shop.lines)}
         </div>
       </div>
@@ -88,7 +90,7 @@ function bodyOf(paper: Paper, logo: Uint8Array | null): Html {
         party &&
         html`<div class="party">
           <h3>${party.label}</h3>
-          <b>${isolated(party.name)}</b>${paragraphs(party.lines)}
+          <b>${renderText(party.name)}</b>${paragraphs(party.lines)}
         </div>`
       }
       ${figureList('facts', paper.facts)}

@@ -1,7 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type LayoutRectangle, type TextStyle } from 'react-native';
 
-import type { Language } from '@/core/format/languages';
+import { setBaseDirection } from '@/core/format/bidi';
+import { directionOf, type Language } from '@/core/format/languages';
 import { ThemeScope } from '@/src/components/layout';
 import { scriptsIn } from '@/src/features/paper/designs';
 import { TEXT_ALIGN, themeFor } from '@/src/theme';
@@ -41,6 +42,7 @@ function getFontStyle(text: string, style: LineStyle): TextStyle {
 
 /** Black-on-white slip lines for capture. They ignore the phone's colour scheme and text size. */
 export function RasterLines({ lines, language, onMeasured }: RasterLinesProps): ReactElement {
+  const direction = directionOf(language);
   const layouts = useRef(new Map<number, LayoutRectangle>());
 
   function recordLayout(lineIndex: number, layout: LayoutRectangle): void {
@@ -60,12 +62,12 @@ export function RasterLines({ lines, language, onMeasured }: RasterLinesProps): 
         >
           {text ? (
             <Text allowFontScaling={false} style={[styles.text, styles[align], getFontStyle(text, style)]}>
-              {text}
+              {setBaseDirection(text, direction)}
             </Text>
           ) : null}
           {value ? (
             <Text allowFontScaling={false} style={[styles.text, styles.end, getFontStyle(value, style)]}>
-              {value}
+              {setBaseDirection(value, direction)}
             </Text>
           ) : null}
         </View>
