@@ -11,8 +11,11 @@ const ISOLATED_RUNS = /[\u2066-\u2068][^\u2069]*/g;
 const RTL_LETTER = /[\u0590-\u08ff]/;
 /** Latin and Devanagari. */
 const LTR_LETTER = /[a-z\u0900-\u097f]/i;
-/** A URL, an email address or a `{placeholder}`. Software parses these, so they get no control characters. */
-const PARSED_TEXT = /:\/\/|@|^\{\w+\}$/;
+/**
+ * A URL, an email address, a `{placeholder}` or an invitation code. Software parses these, so they get no control
+ * characters.
+ */
+const PARSED_TEXT = /:\/\/|@|^\{\w+\}$|^[A-Z\d]{24}$/;
 
 export function hasRtlLetter(text: string): boolean {
   return RTL_LETTER.test(text);
