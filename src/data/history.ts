@@ -20,6 +20,8 @@ export interface ListQuery<T> {
   limit: number;
   range?: DayRange;
   where?: (item: T) => boolean;
+  /** Aborting stops the scan. The listing is then incomplete and must be discarded. */
+  signal?: AbortSignal;
 }
 
 export interface ActivityQuery {
@@ -116,11 +118,11 @@ export class History {
     kind: K,
     query: ListQuery<Daily[K]>,
   ): Promise<Listing<Daily[K]>> {
-    const { limit, range = ALL_DAYS, where } = query;
+    const { limit, range = ALL_DAYS, where, signal } = query;
     const found: Daily[K][] = [];
     await this.scan(kind, range, (records) => {
       for (const record of records) if (!where || where(record)) found.push(record);
-      return found.length <= limit;
+      return found.length <= limit && !signal?.aborted;
     });
     return { items: newestFirst(found).slice(0, limit), more: found.length > limit };
   }

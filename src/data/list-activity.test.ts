@@ -91,3 +91,9 @@ test('reads one day from storage for a member with one old entry', async () => {
 test("reads only the newest days for the first page of everyone's entries", async () => {
   expect(await countDaysRead({ uid: null })).toBeLessThan(10);
 });
+
+test('an aborted query stops after its first day', async () => {
+  const where = vi.fn(() => false);
+  await owner.books.history.latest('activity', { limit: 10, where, signal: AbortSignal.abort() });
+  expect(where).toHaveBeenCalledTimes(ENTRIES_PER_DAY);
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, useTheme, type Mood, type Tone } from '@/src/theme';
@@ -16,7 +16,7 @@ const DIRECTIONAL =
   /^(arrow|chevron)-.*(left|right)|^(send|login|logout|undo|redo|reply|open-in-new|keyboard-return)/;
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 22, tone = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'ink' }: IconProps): ReactElement {
   const { colors, direction } = useTheme();
   const isMirrored = direction === 'rtl' && DIRECTIONAL.test(name);
   return (
@@ -28,7 +28,7 @@ export function Icon({ name, size = 22, tone = 'ink' }: IconProps): ReactElement
       style={isMirrored && styles.mirrored}
     />
   );
-}
+});
 
 interface IconDiscProps {
   name: IconName;

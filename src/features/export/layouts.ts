@@ -5,7 +5,7 @@ import { negated, type Decimal } from '@/core/decimal';
 import { entryOf } from '@/core/entries';
 import type { Adjustment, Customer, DocLine, Document, Fact, Method, Payment, Product } from '@/core/records';
 import type { Tables } from '@/src/data/state';
-import type { Translate } from '@/src/i18n/translator';
+import type { TextKey, Translate } from '@/src/i18n/translator';
 
 import { dayCell, numberCell, type CsvCell } from './csv';
 
@@ -17,8 +17,18 @@ export interface LineOfDocument {
   isFirst: boolean;
 }
 
-function methodsText(methods: readonly (Method | null)[], t: Translate): string {
-  return [...new Set(methods)].flatMap((method) => (method ? t(`common.method.${method}`) : [])).join(' + ');
+type GetLabel = (key: TextKey) => string;
+
+/** Rows repeat a few labels, and `t` costs more than all the other cells of a row together. */
+function createLabelCache(t: Translate): GetLabel {
+  const labels: Partial<Record<TextKey, string>> = {};
+  return (key) => (labels[key] ??= t(key));
+}
+
+function formatMethods(methods: readonly (Method | null)[], getLabel: GetLabel): string {
+  return [...new Set(methods)]
+    .flatMap((method) => (method ? getLabel(`common.method.${method}`) : []))
+    .join(' + ');
 }
 
 export function customerLayout(t: Translate, owingSince: (id: string) => Day | undefined): Layout<Customer> {
@@ -48,6 +58,7 @@ export function productLayout(t: Translate, { categories }: Tables): Layout<Prod
 
 /** Returns are negative, and a document's own figures stand on its first line only, so every column adds up. */
 export function documentLayout(t: Translate): Layout<LineOfDocument> {
+  const getLabel = createLabelCache(t);
   const signed = (document: Document, value: Decimal): CsvCell =>
     numberCell(isCreditNote(document) ? negated(value) : value);
   const once =
@@ -60,8 +71,8 @@ export function documentLayout(t: Translate): Layout<LineOfDocument> {
   return [
     [t('transfer.export.column.number'), ({ document }) => document.number],
     [t('common.date'), ({ document }) => dayCell(document.date)],
-    [t('transfer.export.column.type'), ({ document }) => t(`common.documentType.${document.type}`)],
-    [t('transfer.export.column.status'), ({ document }) => t(`common.status.${document.status}`)],
+    [t('transfer.export.column.type'), ({ document }) => getLabel(`common.documentType.${document.type}`)],
+    [t('transfer.export.column.status'), ({ document }) => getLabel(`common.status.${document.status}`)],
     [t('common.customer'), ({ document }) => document.customerName],
     [t('transfer.export.column.item'), ({ line }) => line.name],
     [t('common.quantity'), ({ document, line }) => signed(document, line.qty)],
@@ -74,7 +85,7 @@ export function documentLayout(t: Translate): Layout<LineOfDocument> {
     [t('transfer.export.column.rounding'), once('rounding')],
     [t('common.total'), once('total')],
     [t('transfer.export.column.paid'), once('amountPaid')],
-    [t('common.paidBy'), ({ document }) => methodsText(methodsOf(document), t)],
+    [t('common.paidBy'), ({ document }) => formatMethods(methodsOf(document), getLabel)],
     [t('common.currency'), ({ document }) => document.currency],
     [t('transfer.export.column.rate'), ({ document }) => numberCell(document.fxRate)],
     [t('transfer.export.column.baseTotal'), once('baseTotal')],
@@ -93,12 +104,16 @@ const voidedOn = ({ voided }: Fact): CsvCell => dayCell(voided?.date);
 
 /** A payment is what came in. An adjustment is signed as it moves the debt. */
 export function entryLayout(t: Translate, { customers }: Tables): Layout<Payment | Adjustment> {
+  const getLabel = createLabelCache(t);
   return [
     [t('common.date'), ({ date }) => dayCell(date)],
-    [t('transfer.export.column.type'), (fact) => t(`ledger.kind.${'kind' in fact ? fact.kind : 'payment'}`)],
+    [
+      t('transfer.export.column.type'),
+      (fact) => getLabel(`ledger.kind.${'kind' in fact ? fact.kind : 'payment'}`),
+    ],
     [t('common.customer'), ({ customerId }) => customers.get(customerId)?.name],
     [t('common.amount'), (fact) => numberCell('kind' in fact ? entryOf(fact).amount : fact.amount)],
-    [t('common.paidBy'), ({ method }) => methodsText([method], t)],
+    [t('common.paidBy'), ({ method }) => formatMethods([method], getLabel)],
     [t('common.note'), ({ note }) => note],
     [t('transfer.export.column.voidedOn'), voidedOn],
   ];

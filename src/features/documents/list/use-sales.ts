@@ -31,10 +31,10 @@ export function useSales({ search: typed, type, status }: SalesFilter, range: Da
   }, [typed]);
 
   const answer = useHistory(
-    (history) => {
+    (history, signal) => {
       const { customers } = store.getState();
       const where = salesMatcher({ search, type, status }, today, (id) => customers.get(id)?.name);
-      return history.documentList({ limit, range, where });
+      return history.documentList({ limit, range, where, signal });
     },
     [question, limit, today],
   );
