@@ -15,8 +15,8 @@ interface Toaster {
   fail: (reason: unknown, action?: Action) => void;
 }
 
-const GLANCE_MS = 3_000;
-const READ_MS = 7_000;
+const SHORT_DURATION_MS = 3_000;
+const LONG_DURATION_MS = 7_000;
 
 export function useToast(): Toaster {
   const setToast = useOverlays((overlays) => overlays.setToast);
@@ -34,19 +34,30 @@ export function useToast(): Toaster {
   );
 }
 
-/** At the top, where it covers neither the main action nor the keyboard. Taps pass through to the header. */
-export function ToastBanner(): ReactElement | null {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+/** Announces and dismisses the toast. It is separate from `ToastBanner`, which remounts in each topmost sheet. */
+export function ToastTimer(): null {
   const toast = useOverlays((overlays) => overlays.toast);
   const setToast = useOverlays((overlays) => overlays.setToast);
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.failed || toast.action ? READ_MS : GLANCE_MS);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.failed || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [setToast, toast]);
+
+  return null;
+}
+
+/** At the top, where it covers neither the main action nor the keyboard. Taps pass through to the header. */
+export function ToastBanner(): ReactElement | null {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useOverlays((overlays) => overlays.toast);
+  const setToast = useOverlays((overlays) => overlays.setToast);
 
   if (!toast) return null;
   const { message, failed, action } = toast;

@@ -5,7 +5,7 @@ import { ThemeScope } from '../layout';
 import { ConfirmDialog } from './confirm';
 import { CoverHost, OverlaysContext, useOverlays } from './overlay';
 import { ROOT_ID, createOverlays, hostOf } from './overlays';
-import { ToastBanner } from './toast';
+import { ToastBanner, ToastTimer } from './toast';
 
 const HANDOVER_MS = Platform.OS === 'ios' ? 150 : 0;
 
@@ -14,6 +14,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   const [overlays] = useState(() => createOverlays(HANDOVER_MS));
   return (
     <OverlaysContext value={overlays}>
+      <ToastTimer />
       <ThemeScope style={styles.fill}>
         <CoverHost>
           {children}
