@@ -90,7 +90,7 @@ function OpenSheet({
                   </AppText>
                 )}
                 {subtitle ? (
-                  <AppText variant="small" tone="soft">
+                  <AppText variant="small" tone="soft" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                     {subtitle}
                   </AppText>
                 ) : null}

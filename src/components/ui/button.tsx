@@ -7,6 +7,7 @@ import { corner, size, space, themedStyles, useTheme } from '@/src/theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
+import { getMaxFontScale } from './text-width';
 
 const TONES = { primary: 'onBrand', secondary: 'ink', quiet: 'brand', danger: 'bad' } as const;
 
@@ -47,6 +48,7 @@ export function Button({
   const isCramped = useContext(Cramped);
   const isBusy = busy || running;
   const tone = TONES[variant];
+  const labelVariant = compact ? 'label' : 'strong';
 
   return (
     <Tappable
@@ -58,7 +60,13 @@ export function Button({
     >
       <View style={[styles.face, isBusy && styles.unseen]}>
         {icon && !isCramped && <Icon name={icon} size={20} tone={tone} />}
-        <AppText variant={compact ? 'label' : 'strong'} tone={tone} align="center" style={styles.label}>
+        <AppText
+          variant={labelVariant}
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={getMaxFontScale(label, labelVariant)}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

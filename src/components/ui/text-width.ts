@@ -20,7 +20,7 @@ export function estimateMinWidth(text: string, variant: TextVariant): number {
   return lineLength * CHARACTER_WIDTH * TYPE_SCALE[variant].size;
 }
 
-/** A `maxFontSizeMultiplier` that keeps the longest word or amount of `text` on one line of a list row. */
+/** A `maxFontSizeMultiplier` that keeps the longest word or amount of `text` on one line of a row or a button. */
 export function getMaxFontScale(text: string, variant: TextVariant): number {
   const fittingScale = NARROWEST_COLUMN_WIDTH / estimateMinWidth(text, variant);
   return Math.max(1, Math.min(fittingScale, MAX_FONT_SCALE));

@@ -14,12 +14,6 @@ export function ChannelButtons({ disabled, onPress }: ChannelButtonsProps): Reac
   const { t } = useTranslation();
   return (
     <>
-      <Button
-        icon="whatsapp"
-        label={t('reminders.compose.whatsApp')}
-        disabled={disabled}
-        onPress={() => onPress('whatsApp')}
-      />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -36,6 +30,12 @@ export function ChannelButtons({ disabled, onPress }: ChannelButtonsProps): Reac
           onPress={() => onPress('share')}
         />
       </ButtonRow>
+      <Button
+        icon="whatsapp"
+        label={t('reminders.compose.whatsApp')}
+        disabled={disabled}
+        onPress={() => onPress('whatsApp')}
+      />
     </>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { signOf } from '@/core/decimal';
-import { Row } from '@/src/components/layout';
-import { AppText, Chip, ChipRow, Stepper } from '@/src/components/ui';
+import { AppText, Chip, ChipRow, SplitRow, Stepper } from '@/src/components/ui';
 import { useFormat } from '@/src/i18n';
 import { space } from '@/src/theme';
 
@@ -28,26 +27,29 @@ export function ReturnLine({
   const { t } = useTranslation();
   const format = useFormat();
   const { name } = line;
+  const limit = t('documents.return.upTo', {
+    qty: format.quantity(left),
+    price: format.money(line.unitPrice, currency),
+  });
   return (
     <View style={styles.line}>
-      <Row wrap gap={2}>
-        <View style={styles.words}>
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="small" tone="soft">
-            {t('documents.return.upTo', {
-              qty: format.quantity(left),
-              price: format.money(line.unitPrice, currency),
-            })}
-          </AppText>
-        </View>
-        <Stepper
-          name={name}
-          max={left}
-          value={value.qty}
-          onChange={(qty) => onChange({ ...value, qty })}
-          onPressValue={onType}
-        />
-      </Row>
+      <SplitRow
+        texts={{ strong: name, small: limit }}
+        value={
+          <Stepper
+            name={name}
+            max={left}
+            value={value.qty}
+            onChange={(qty) => onChange({ ...value, qty })}
+            onPressValue={onType}
+          />
+        }
+      >
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="small" tone="soft">
+          {limit}
+        </AppText>
+      </SplitRow>
       {signOf(value.qty) > 0 && (
         <ChipRow>
           <Chip
@@ -65,5 +67,4 @@ export function ReturnLine({
 
 const styles = StyleSheet.create({
   line: { gap: space[1], paddingHorizontal: space[4], paddingVertical: space[3] },
-  words: { flexGrow: 1, flexBasis: 130, gap: 2 },
 });

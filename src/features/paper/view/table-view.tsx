@@ -30,7 +30,12 @@ export function TableView({ table, mostRows, language }: TableViewProps): ReactE
       ) : null}
       <View style={parts.tableHead}>
         {ends.map((column, index) => (
-          <Ink key={index} variant="caption" style={[parts.label, parts.columnLabel]}>
+          <Ink
+            key={index}
+            variant="caption"
+            align={index === 0 ? 'start' : 'end'}
+            style={[parts.label, parts.columnLabel]}
+          >
             {column?.narrowLabel ?? column?.label ?? ''}
           </Ink>
         ))}
