@@ -54,7 +54,7 @@ const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: size.target,
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -48,7 +48,12 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.hairline,
   },
   column: { flex: 1, gap: 1 },
-  cell: { padding: space[3], backgroundColor: colors.card },
+  cell: {
+    paddingVertical: space[3],
+    paddingStart: space[2],
+    paddingEnd: space[1],
+    backgroundColor: colors.card,
+  },
   header: { paddingVertical: space[2], backgroundColor: colors.chip },
   stroke: { height: space[2], borderRadius: corner.pill, backgroundColor: colors.field },
 }));

@@ -6,5 +6,5 @@ import { useFormat } from '@/src/i18n';
 export function useProductCountFormat(): (count: number) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  return (count) => t('products.count', { count, total: format.count(count) });
+  return (count) => t('products.count', { count, number: format.count(count) });
 }

@@ -72,7 +72,7 @@ export function PlansPage({ manager }: { manager: PurchaseManager }): ReactEleme
       <Button
         variant={needsPurchase ? 'primary' : 'secondary'}
         icon="crown-outline"
-        label={t(`shop.plan.${selectedPlan.period}.buy`, { price: selectedPlan.price })}
+        label={t(`shop.plan.${selectedPlan.period}.buy`, { price: format.leftToRight(selectedPlan.price) })}
         onPress={() => actions.buyPlan(selectedPlan.id)}
       />
     );
