@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { Customer } from '@/core/records';
 import { useFormat } from '@/src/i18n';
 import { useBooksState, useBusiness, useToday } from '@/src/providers';
@@ -6,7 +8,10 @@ import { billOf, type Bill } from './cart/bill';
 import type { Cart } from './cart/cart';
 
 export function useBill(cart: Cart): Bill {
-  return billOf(cart, useBusiness(), useToday(), useFormat().decimalMark);
+  const business = useBusiness();
+  const today = useToday();
+  const { decimalMark } = useFormat();
+  return useMemo(() => billOf(cart, business, today, decimalMark), [cart, business, today, decimalMark]);
 }
 
 export function useBuyer({ customerId }: Pick<Cart, 'customerId'>): Customer | undefined {

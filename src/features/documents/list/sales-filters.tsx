@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ALL_DAYS } from '@/core/dates';
@@ -29,7 +29,7 @@ interface SalesFiltersProps {
 const TYPES = ['receipt', 'invoice', 'credit_note'] as const;
 const PRESETS = ['allTime', 'today', 'yesterday', 'last7Days', 'thisMonth', 'lastMonth'] as const;
 
-export function SalesFilters({ value, onChange }: SalesFiltersProps): ReactElement {
+export const SalesFilters = memo(function SalesFilters({ value, onChange }: SalesFiltersProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -104,7 +104,7 @@ export function SalesFilters({ value, onChange }: SalesFiltersProps): ReactEleme
       </Sheet>
     </>
   );
-}
+});
 
 function Applied({ label, onRemove }: { label: string; onRemove: () => void }): ReactElement {
   const { t } = useTranslation();

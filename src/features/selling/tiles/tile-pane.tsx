@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +49,7 @@ interface TilePaneProps {
 const keyOf = ({ id }: Product): string => id;
 
 /** Adds lines to `cart` from tiles, search, the scanner or manual entry. */
-export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactElement {
+export const TilePane = memo(function TilePane({ cart, bill, change, order }: TilePaneProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { phone } = useServices();
@@ -193,7 +193,7 @@ export function TilePane({ cart, bill, change, order }: TilePaneProps): ReactEle
       {edited && <EditLineSheet line={edited} cart={cart} change={change} onClose={() => setEdited(null)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
