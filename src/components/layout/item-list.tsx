@@ -80,7 +80,7 @@ export function ItemList<T>({
       // Anchoring would hide a new first row, and jump when a list is sorted again.
       maintainVisibleContentPosition={UNANCHORED}
       onEndReached={hasNextPage ? addPage : onEndReached}
-      onEndReachedThreshold={hasNextPage ? NEXT_PAGE_THRESHOLD : 1}
+      onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       drawDistance={DRAWN_AHEAD}
       contentContainerStyle={look === 'bare' ? undefined : styles[look]}
       ListHeaderComponent={
@@ -118,7 +118,7 @@ const Cell = memo(
 ) as typeof CellContent;
 
 /** In list heights from the end. It is far enough that a fast fling does not stop at the end of a page. */
-const NEXT_PAGE_THRESHOLD = 5;
+const NEXT_PAGE_THRESHOLD = 3;
 const UNANCHORED = { disabled: true };
 /** Every search redraws these unseen rows too. */
 const DRAWN_AHEAD = 150;
