@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { setBaseDirection } from '@/core/format/bidi';
@@ -21,7 +21,8 @@ interface AppTextProps extends TextProps {
 /** Set it to 1 around a view that is captured as an image, which must not depend on the phone's text size. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
-export function AppText({
+/** Memoized, because most of a recycled list row's labels do not change. */
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'ink',
   align = 'start',
@@ -49,7 +50,7 @@ export function AppText({
       {content}
     </Text>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, lettering }) => ({
   ...lettering,

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { memo, Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { corner, lift, space, themedStyles } from '@/src/theme';
@@ -35,10 +35,10 @@ export function RowGroup({ children, style, testID }: Omit<CardProps, 'onPress'>
   );
 }
 
-export function Divider({ inset }: { inset?: boolean }): ReactElement {
+export const Divider = memo(function Divider({ inset }: { inset?: boolean }): ReactElement {
   const styles = useStyles();
   return <View style={[styles.line, inset && styles.inset]} />;
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   card: {
