@@ -10,9 +10,9 @@ import type { Context } from '../context';
 import { smallJson } from '../http/bodies';
 import { extendPremium } from './premium';
 
-/** Asks whoever sold a plan whether a phone's proof of purchase is real. */
+/** Validates `proof` with the billing provider. Returns null if it is invalid, or belongs to another `businessId`. */
 export interface PurchaseVerifier {
-  verify(proof: string): Promise<{ premiumUntil: Instant } | null>;
+  verify(proof: string, businessId: string): Promise<{ premiumUntil: Instant } | null>;
 }
 
 export function premiumRoutes({ db, purchases }: Context): Router {
@@ -20,7 +20,7 @@ export function premiumRoutes({ db, purchases }: Context): Router {
     const { businessId } = memberWith(response, 'own');
     if (!purchases) refuse('not_on_sale');
     const { proof } = parseInput(purchaseSchema, request.body);
-    const { premiumUntil } = (await purchases.verify(proof)) ?? refuse('purchase_refused');
+    const { premiumUntil } = (await purchases.verify(proof, businessId)) ?? refuse('purchase_refused');
     response.json(await extendPremium(db, businessId, premiumUntil));
   });
 }

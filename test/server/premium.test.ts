@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { startTestServer, type TestServer, type TestUser } from '@/test/support/server';
 import { runCommand } from '@/test/support/server-process';
@@ -6,9 +6,10 @@ import { refusal } from '@/test/support/server-writes';
 
 const PLANS: Record<string, string> = { month: '2090-02-01T00:00:00.000Z', year: '2091-01-01T00:00:00.000Z' };
 
+const verify = vi.fn(async (proof: string) => (PLANS[proof] ? { premiumUntil: PLANS[proof] } : null));
+
 let server: TestServer;
 beforeAll(async () => {
-  const verify = async (proof: string) => (PLANS[proof] ? { premiumUntil: PLANS[proof] } : null);
   server = await startTestServer({ purchases: { verify } });
 });
 afterAll(() => server.close());
@@ -83,4 +84,10 @@ describe('a purchase', () => {
     expect(refusal(await buy(await owner.hire({ role: 'manager' }), 'year'))).toBe('403 not_allowed');
     expect(refusal(await buy(await server.signUp(), 'year'))).toBe('403 no_business');
   });
+});
+
+test("the verifier receives the buyer's business id", async () => {
+  const owner = await server.openShop();
+  await owner.call('POST', '/billing/purchase', { proof: 'receipt' });
+  expect(verify).toHaveBeenLastCalledWith('receipt', owner.businessId);
 });
