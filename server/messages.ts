@@ -7,7 +7,7 @@ export type Messages = typeof messages.en;
 
 /** Falls back to English for a missing or unsupported `language`. */
 export function getMessages(language: string | null | undefined): Messages {
-  return messages[matchLanguage(language) as 'en'] ?? messages.en;
+  return messages[matchLanguage(language)];
 }
 
 export function getRequestLanguage(request: Request): string {

@@ -6,7 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { isErrorCode, type Problem } from '@/core/errors';
 import { embedValue } from '@/core/format/bidi';
-import { directionOf, matchLanguage, type Language } from '@/core/format/languages';
+import { LANGUAGE_CODES, directionOf, matchLanguage, type Language } from '@/core/format/languages';
 import * as coreMessages from '@/core/locales';
 import { fillIn } from '@/core/wording';
 
@@ -38,9 +38,9 @@ void i18n
   .use(initReactI18next)
   .init({
     resources: Object.fromEntries(
-      Object.entries(appMessages).map(([language, messages]) => [
+      LANGUAGE_CODES.map((language) => [
         language,
-        { translation: { ...coreMessages[language as 'en'], ...messages } },
+        { translation: { ...coreMessages[language], ...appMessages[language] } },
       ]),
     ),
     lng: 'en',
