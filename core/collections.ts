@@ -18,7 +18,6 @@ export const COLLECTIONS = [...STANDING_COLLECTIONS, ...HISTORY_COLLECTIONS] as 
 export type Collection = keyof Records;
 export type StandingCollection = (typeof STANDING_COLLECTIONS)[number];
 export type FactCollection = (typeof FACT_COLLECTIONS)[number];
-export type HistoryCollection = (typeof HISTORY_COLLECTIONS)[number];
 
 /** Whole records by collection. Where an id repeats, the later record stands. */
 export type Changes = { [C in Collection]?: Records[C][] };

@@ -19,7 +19,7 @@ const UNSENT_KEY = 'pictures';
 const PNG_FIRST_BYTE = 0x89;
 const TRANSFER_TIMEOUT_MS = 90_000;
 
-export function pictureTypeOf(bytes: Uint8Array): string {
+export function getPictureMimeType(bytes: Uint8Array): string {
   return bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg';
 }
 
@@ -92,7 +92,7 @@ export class Pictures {
   }
 
   private async send(url: string, bytes: Uint8Array): Promise<void> {
-    const headers = { 'Content-Type': pictureTypeOf(bytes) };
+    const headers = { 'Content-Type': getPictureMimeType(bytes) };
     const data = new Uint8Array(bytes).buffer;
     try {
       await this.settings.call({ method: 'PUT', url, data, headers, timeout: TRANSFER_TIMEOUT_MS });

@@ -1,9 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { createStore, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
+import { getPictureMimeType } from '@/src/data/pictures';
 import type { FileStorage, KeyValueStorage, SecretStorage } from '@/src/services/storage';
-
-const PNG_FIRST_BYTE = 0x89;
 
 /** AsyncStorage's own web version stops at 5 MB. Each call here is one IndexedDB transaction. */
 export function createBrowserStorage(): KeyValueStorage {
@@ -30,9 +29,7 @@ export function createBrowserFiles(): FileStorage {
     write: (name, bytes) => set(name, bytes, store),
     async uriOf(name) {
       const bytes = await read(name);
-      return (
-        bytes && `data:image/${bytes[0] === PNG_FIRST_BYTE ? 'png' : 'jpeg'};base64,${fromByteArray(bytes)}`
-      );
+      return bytes && `data:${getPictureMimeType(bytes)};base64,${fromByteArray(bytes)}`;
     },
     async removeStartingWith(prefix) {
       const unwanted = (await keys<string>(store)).filter((name) => name.startsWith(prefix));

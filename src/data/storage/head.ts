@@ -33,7 +33,7 @@ export interface HeadData {
   replica: ReplicaPosition;
   outbox: OutboxPosition;
   keptDays: Day[];
-  /** Selects the key prefix of the kept writes, so one head write replaces them all. Absent means 0. */
+  /** Selects the key prefix of the kept writes, so one head write replaces them all. */
   keptGeneration: number;
   cursor: string | null;
   progress: number | null;
@@ -52,7 +52,7 @@ export class Head {
   static async open(storage: ScopedStorage, newId: () => string): Promise<Head> {
     const stored: HeadData | null = JSON.parse((await storage.read(KEY)) ?? 'null');
     if (stored && stored.format > FORMAT) refuse('newer_format');
-    if (stored) return new Head(storage, { ...stored, keptGeneration: stored.keptGeneration ?? 0 });
+    if (stored) return new Head(storage, stored);
 
     const deviceId = newId();
     const randomBytes = deviceId.slice(0, 8).match(/../g) ?? [];

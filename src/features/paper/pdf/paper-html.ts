@@ -2,7 +2,7 @@ import { hasIsolate } from '@/core/format/bidi';
 import { fromByteArray } from 'base64-js';
 
 import { html, trustedHtml, type Html, type HtmlValue } from '@/core/format/html';
-import { pictureTypeOf } from '@/src/data/pictures';
+import { getPictureMimeType } from '@/src/data/pictures';
 
 import { DESIGNS, scriptsIn, type Typeface } from '../designs';
 import type { Paper, PaperFigure, PaperTable } from '../paper';
@@ -63,7 +63,7 @@ function tableOf({ heading, columns, rows }: PaperTable): Html {
 }
 
 function logoOf(bytes: Uint8Array): Html {
-  return html`<img alt="" src="data:${pictureTypeOf(bytes)};base64,${fromByteArray(bytes)}" />`;
+  return html`<img alt="" src="data:${getPictureMimeType(bytes)};base64,${fromByteArray(bytes)}" />`;
 }
 
 function bodyOf(paper: Paper, logo: Uint8Array | null): Html {
